@@ -1,0 +1,33 @@
+"""The application factory."""
+
+from apiflask import APIFlask
+
+from kwispel import health
+from kwispel.auth import setup as auth
+from kwispel.config import Settings, build_flask_config
+from kwispel.error_handlers import register_error_handlers
+from kwispel.extensions import init_extensions
+from kwispel.geodata import setup as geodata
+from kwispel.media import setup as media
+from kwispel.moderation import setup as moderation
+from kwispel.openapi import configure_openapi
+from kwispel.pages import setup as pages
+from kwispel.places import setup as places
+from kwispel.profile import setup as profile
+from kwispel.rate_limits import limiter
+
+
+def create_app(settings: Settings | None = None) -> APIFlask:
+    """Build the app from `settings`, or from the environment when it is None."""
+    app = APIFlask("kwispel", title="Kwispel API", version="1.0.0", docs_path=None)
+    app.config.update(build_flask_config(settings or Settings()))
+
+    init_extensions(app)
+    limiter.init_app(app)
+    register_error_handlers(app)
+    configure_openapi(app)
+
+    app.register_blueprint(health.blueprint)
+    for package in (auth, geodata, media, places, moderation, profile, pages):
+        package.init_app(app)
+    return app

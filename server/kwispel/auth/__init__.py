@@ -1,0 +1,1 @@
+"""Users, sessions, sign-in mail and identity providers."""

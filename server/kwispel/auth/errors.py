@@ -1,0 +1,25 @@
+from kwispel.errors import ApiError, ErrorCode
+
+
+class UnauthorizedError(ApiError):
+    status_code = 401
+    code = ErrorCode.UNAUTHORIZED
+
+    def __init__(self) -> None:
+        super().__init__("The bearer token is malformed, expired or revoked.")
+
+
+class DisplayNameRequiredError(ApiError):
+    status_code = 403
+    code = ErrorCode.DISPLAY_NAME_REQUIRED
+
+    def __init__(self) -> None:
+        super().__init__("Set displayName with PATCH /me before contributing.")
+
+
+class SuspendedError(ApiError):
+    status_code = 403
+    code = ErrorCode.SUSPENDED
+
+    def __init__(self) -> None:
+        super().__init__("The account is suspended: it can read and delete itself, nothing else.")

@@ -1,0 +1,1 @@
+"""Coverage area, map tiles, the geocoder and their imports."""

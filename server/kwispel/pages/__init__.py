@@ -1,0 +1,1 @@
+"""HTML pages for browsers, and the app-link files."""

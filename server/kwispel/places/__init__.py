@@ -1,0 +1,1 @@
+"""Places with their confirmations, ratings and photos."""

@@ -1,0 +1,1 @@
+"""The signed-in member's own data: profile, contributions, export and deletion."""

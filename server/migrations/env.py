@@ -1,0 +1,18 @@
+"""Runs Alembic on the app's engine."""
+
+from alembic import context
+from geoalchemy2 import alembic_helpers
+
+from kwispel.extensions import db
+
+with db.engine.connect() as connection:
+    context.configure(
+        connection=connection,
+        target_metadata=db.metadata,
+        # These hooks leave PostGIS's own tables alone and render spatial columns and indexes.
+        include_object=alembic_helpers.include_object,
+        render_item=alembic_helpers.render_item,
+        process_revision_directives=alembic_helpers.writer,
+    )
+    with context.begin_transaction():
+        context.run_migrations()
