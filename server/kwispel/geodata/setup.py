@@ -1,7 +1,9 @@
-"""Registers the package's routes, commands and extensions."""
+"""Registers the package's routes and commands."""
 
 from apiflask import APIFlask
 
+from kwispel.geodata import routes
+
 
 def init_app(app: APIFlask) -> None:
-    pass
+    app.register_blueprint(routes.blueprint)

@@ -1,12 +1,14 @@
 """Create the geodata tables."""
 
+from alembic import op
+
 revision = "0003"
 down_revision = "0002"
 
 
 def upgrade() -> None:
-    pass
+    op.execute("CREATE TYPE country AS ENUM ('NL', 'BE')")
 
 
 def downgrade() -> None:
-    pass
+    op.execute("DROP TYPE country")

@@ -1,6 +1,48 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 
 export interface paths {
+    "/geocode": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Find towns, streets, addresses, postcodes and parks, best match first. */
+        get: {
+            parameters: {
+                query: {
+                    q: string;
+                    lat?: number | null;
+                    lon?: number | null;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["GeocodeResults"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -39,10 +81,53 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/tiles/metadata": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Describe the map data that the tiles show. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["TileMetadata"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /**
+         * Country
+         * @enum {string}
+         */
+        Country: "NL" | "BE";
         /**
          * ErrorCode
          * @description Every value of `code`. The app translates each one.
@@ -59,6 +144,37 @@ export interface components {
             /** Message */
             message: string;
         };
+        /**
+         * GeocodeKind
+         * @enum {string}
+         */
+        GeocodeKind: "locality" | "municipality" | "district" | "neighbourhood" | "station" | "park" | "street" | "postcode" | "address";
+        /** GeocodeResult */
+        GeocodeResult: {
+            country: components["schemas"]["Country"];
+            kind: components["schemas"]["GeocodeKind"];
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+            /**
+             * Matchedname
+             * @description The alternate name that matched, such as Luik for Liège, if `name` did not.
+             */
+            matchedName: string | null;
+            /** Name */
+            name: string;
+            /**
+             * Parent
+             * @description The town, municipality or province that it lies in.
+             */
+            parent: string | null;
+        };
+        /** GeocodeResults */
+        GeocodeResults: {
+            /** Results */
+            results: components["schemas"]["GeocodeResult"][];
+        };
         /** Health */
         Health: {
             /**
@@ -66,6 +182,36 @@ export interface components {
              * @constant
              */
             status: "ok";
+        };
+        /** TileBounds */
+        TileBounds: {
+            /** East */
+            east: number;
+            /** North */
+            north: number;
+            /** South */
+            south: number;
+            /** West */
+            west: number;
+        };
+        /** TileMetadata */
+        TileMetadata: {
+            /** Attribution */
+            attribution: string;
+            /** Detailbounds */
+            detailBounds: components["schemas"]["TileBounds"][];
+            /** Maxzoom */
+            maxZoom: number;
+            /**
+             * Overviewmaxzoom
+             * @description Past this zoom, only `detailBounds` has streets.
+             */
+            overviewMaxZoom: number;
+            /**
+             * Version
+             * @description Changes with the tiles. Send it as `v` in tile URLs.
+             */
+            version: string;
         };
     };
     responses: {
