@@ -1,6 +1,7 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from datetime import timedelta
+from email.utils import parseaddr
 from pathlib import Path
 from typing import Any
 
@@ -26,6 +27,33 @@ class Settings(BaseSettings):
     mail_port: int = 587
     mail_use_tls: bool = True
     mail_default_sender: str = "Kwispel <kwispel@localhost>"
+    mail_username: str | None = None
+    mail_password: SecretStr | None = None
+    mail_timeout_seconds: float = Field(default=10, gt=0)
+
+    trusted_proxy_hops: int = Field(default=0, ge=0)
+
+    apple_client_id: str | None = None
+    apple_team_id: str | None = None
+    apple_key_id: str | None = None
+    apple_private_key: SecretStr | None = None
+    apple_auth_url: str = "https://appleid.apple.com/auth"
+    google_ios_client_id: str | None = None
+    google_android_client_id: str | None = None
+    google_jwks_url: str = "https://www.googleapis.com/oauth2/v3/certs"
+
+    operator_name: str = "Kwispel"
+    contact_email: str | None = None
+    app_store_url: str | None = None
+    play_store_url: str | None = None
+    # The team id and the bundle identifier, joined by a period.
+    ios_app_id: str | None = None
+    android_package_name: str | None = None
+    android_certificate_fingerprints: list[str] = []
+
+    @property
+    def contact_address(self) -> str:
+        return self.contact_email or parseaddr(self.mail_default_sender)[1]
 
     @field_validator("public_url")
     @classmethod

@@ -104,6 +104,10 @@ class RateLimit:
             window = limiter.limiter.get_window_stats(item, self.name, str(subject))
             raise RateLimitedError(self.name, max(1, math.ceil(window.reset_time - time.time())))
 
+    def refund(self, subject: object) -> None:
+        """Take back one hit that is already committed."""
+        limiter.limiter.hit(parse(self.rate), self.name, str(subject), cost=-1)
+
     def reset(self, subject: object) -> None:
         limiter.limiter.clear(parse(self.rate), self.name, str(subject))
 

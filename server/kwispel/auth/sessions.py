@@ -5,10 +5,14 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from sqlalchemy import delete
 
 from kwispel.auth.errors import UnauthorizedError
 from kwispel.auth.models import User, UserSession
+from kwispel.auth.schemas import Profile, SessionGrant
+from kwispel.config import SESSION_LIFETIME
 from kwispel.extensions import db
+from kwispel.models import get_current_time
 
 
 def create_session_token(user: User) -> str:
@@ -20,6 +24,13 @@ def create_session_token(user: User) -> str:
     return token
 
 
+def grant_session(user: User) -> SessionGrant:
+    """Commit the current transaction with a new session for `user`."""
+    grant = SessionGrant(token=create_session_token(user), user=Profile.model_validate(user))
+    db.session.commit()
+    return grant
+
+
 def load_session(token: str) -> UserSession:
     try:
         session_id = UUID(decode_token(token)["sub"])
@@ -29,3 +40,14 @@ def load_session(token: str) -> UserSession:
     if session is None:
         raise UnauthorizedError
     return session
+
+
+def end_session(session: UserSession) -> None:
+    db.session.execute(delete(UserSession).filter_by(id=session.id))
+    db.session.commit()
+
+
+def delete_expired_sessions() -> None:
+    is_expired = UserSession.created_at <= get_current_time() - SESSION_LIFETIME
+    db.session.execute(delete(UserSession).where(is_expired))
+    db.session.commit()

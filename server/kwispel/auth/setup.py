@@ -1,9 +1,21 @@
 """Registers the package's routes, commands and extensions."""
 
 from apiflask import APIFlask
+from flask_mail import Mail
+from werkzeug.middleware.proxy_fix import ProxyFix
 
-from kwispel.auth import guards  # noqa: F401
+from kwispel.auth.apple_tokens import check_apple_settings
+from kwispel.auth.commands import users_command
+from kwispel.auth.routes import blueprint
+from kwispel.config import Settings
 
 
 def init_app(app: APIFlask) -> None:
-    pass
+    settings: Settings = app.config["SETTINGS"]
+    check_apple_settings(settings)
+    Mail(app)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_hops, x_proto=0
+    )
+    app.register_blueprint(blueprint)
+    app.cli.add_command(users_command)
