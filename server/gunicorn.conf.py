@@ -2,8 +2,17 @@
 
 import os
 
+from gunicorn.workers.base import Worker
+
 wsgi_app = "kwispel:create_app()"
 worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # Every instance would open the same control socket in the home directory.
 control_socket_disable = True
+
+
+def post_worker_init(worker: Worker) -> None:
+    # Imported here, since gevent must patch the standard library before the app is imported.
+    from kwispel.app import start_background_tasks
+
+    start_background_tasks(worker.wsgi)

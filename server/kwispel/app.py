@@ -1,5 +1,7 @@
 """The application factory."""
 
+from datetime import timedelta
+
 from apiflask import APIFlask
 
 from kwispel import health
@@ -13,8 +15,10 @@ from kwispel.moderation import setup as moderation
 from kwispel.openapi import configure_openapi
 from kwispel.pages import setup as pages
 from kwispel.places import setup as places
+from kwispel.places.live_updates import start_relay
 from kwispel.profile import setup as profile
-from kwispel.rate_limits import limiter
+from kwispel.rate_limits import delete_expired_counters, limiter
+from kwispel.scheduler import get_scheduler, register_job
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
@@ -24,6 +28,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
 
     init_extensions(app)
     limiter.init_app(app)
+    register_job(app, delete_expired_counters, timedelta(minutes=10))
     register_error_handlers(app)
     configure_openapi(app)
 
@@ -31,3 +36,9 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     for package in (auth, geodata, media, places, moderation, profile, pages):
         package.init_app(app)
     return app
+
+
+def start_background_tasks(app: APIFlask) -> None:
+    """Start what only a serving process needs, and a command or a migration must not run."""
+    start_relay(app)
+    get_scheduler(app).start()

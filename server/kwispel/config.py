@@ -23,6 +23,13 @@ class Settings(BaseSettings):
     media_directory: Path = Path("var/media")
     tile_cache_directory: Path = Path("var/tiles")
 
+    # With a bucket, media is stored there and not in `media_directory`.
+    s3_bucket: str | None = None
+    s3_endpoint_url: str | None = None
+    s3_region: str | None = None
+    s3_access_key_id: str | None = None
+    s3_secret_access_key: SecretStr | None = None
+
     mail_server: str = "localhost"
     mail_port: int = 587
     mail_use_tls: bool = True

@@ -5,6 +5,7 @@ import re
 from typing import Any
 
 from apiflask import APIFlask
+from pydantic import BaseModel
 
 from kwispel.errors import ErrorResponse
 
@@ -55,3 +56,9 @@ def configure_openapi(app: APIFlask) -> None:
         AUTO_VALIDATION_ERROR_RESPONSE=False,
     )
     app.spec_processor(process_document)
+
+
+def describe_repeat_response(schema: type[BaseModel]) -> dict[int, dict[str, Any]]:
+    """Document the 200 with which a route that creates `schema` answers a repeated request."""
+    content = {"application/json": {"schema": {"$ref": SCHEMA_REFERENCE_PREFIX + schema.__name__}}}
+    return {200: {"description": "A repeat of an earlier request", "content": content}}
