@@ -22,6 +22,7 @@ class Settings(BaseSettings):
 
     media_directory: Path = Path("var/media")
     tile_cache_directory: Path = Path("var/tiles")
+    tile_cache_max_megabytes: int = Field(1024, gt=0)
 
     # With a bucket, media is stored there and not in `media_directory`.
     s3_bucket: str | None = None

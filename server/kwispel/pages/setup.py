@@ -1,7 +1,10 @@
-"""Registers the package's routes, commands and extensions."""
+"""Registers the package's routes."""
 
 from apiflask import APIFlask
 
+from kwispel.pages import about, app_links, deletion_routes, routes
+
 
 def init_app(app: APIFlask) -> None:
-    pass
+    for module in (about, app_links, deletion_routes, routes):
+        app.register_blueprint(module.blueprint)

@@ -1,7 +1,9 @@
-"""Registers the package's routes, commands and extensions."""
+"""Registers the package's routes."""
 
 from apiflask import APIFlask
 
+from kwispel.profile.routes import blueprint
+
 
 def init_app(app: APIFlask) -> None:
-    pass
+    app.register_blueprint(blueprint)

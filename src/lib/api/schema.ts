@@ -1,6 +1,44 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 
 export interface paths {
+    "/about": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Return the address at which members reach the people who run this server. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["About"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/apple": {
         parameters: {
             query?: never;
@@ -410,6 +448,264 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the caller's account. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Profile"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        put?: never;
+        post?: never;
+        /** Delete the caller's account and data. Their verified places stay, without an author. */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        options?: never;
+        head?: never;
+        /** Change the caller's display name or language. */
+        patch: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["ProfileChanges"];
+                };
+            };
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Profile"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        trace?: never;
+    };
+    "/me/blocks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the members whom the caller has blocked, the most recently blocked first. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["BlockedMemberList"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/blocks/{user_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Stop seeing a member's photos and unverified places. */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    user_id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        post?: never;
+        /** Undo a block. */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    user_id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/contributions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's places and photos, newest first, hidden ones included. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Contributions"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a copy of the caller's data. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["DataExport"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me/password": {
         parameters: {
             query?: never;
@@ -492,6 +788,82 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/moderation/hidden": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the hidden places and photos, the most recently hidden first. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["HiddenItemList"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/moderation/suspensions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the suspended members, the most recently suspended first. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["SuspensionList"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/photos/{photo_id}": {
         parameters: {
             query?: never;
@@ -525,6 +897,44 @@ export interface paths {
                 "5XX": components["responses"]["Error"];
             };
         };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos/{photo_id}/unhide": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Show a hidden photo again. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    photo_id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -929,6 +1339,197 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/places/{place_id}/unhide": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Give a hidden place its earlier status back. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    place_id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List up to 500 open reports. A target's reports are adjacent; flagged targets come first. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ReportQueue"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        put?: never;
+        /** Report a place or a photo. A repeat replaces the caller's open report on it. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["NewReport"];
+                };
+            };
+            responses: {
+                /** @description A repeat of an earlier request */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Report"];
+                    };
+                };
+                /** @description Successful response */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Report"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/{report_id}/dismiss": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Dismiss every open report on this report's target. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    report_id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Report"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/{report_id}/hide": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Hide the target for this report's reason, and resolve every open report on it. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    report_id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Report"];
+                    };
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/tiles/metadata": {
         parameters: {
             query?: never;
@@ -967,10 +1568,75 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/users/{user_id}/suspension": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Suspend a member, who can then only read and delete the account. */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    user_id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        post?: never;
+        /** Lift a member's suspension. */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    user_id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                "4XX": components["responses"]["Error"];
+                "5XX": components["responses"]["Error"];
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** About */
+        About: {
+            /** Contactemail */
+            contactEmail: string;
+        };
         /** AppleSignIn */
         AppleSignIn: {
             /**
@@ -988,6 +1654,11 @@ export interface components {
              */
             nonce: string;
         };
+        /** BlockedMemberList */
+        BlockedMemberList: {
+            /** Members */
+            members: components["schemas"]["Member"][];
+        };
         /**
          * Category
          * @enum {string}
@@ -1001,11 +1672,55 @@ export interface components {
              */
             challengeId: string;
         };
+        /** Contributions */
+        Contributions: {
+            /** Confirmationcount */
+            confirmationCount: number;
+            /** Photos */
+            photos: components["schemas"]["Photo"][];
+            /** Places */
+            places: components["schemas"]["PlaceSummary"][];
+        };
         /**
          * Country
          * @enum {string}
          */
         Country: "NL" | "BE";
+        /**
+         * DataExport
+         * @description All that is stored about a member, except secrets and what other members did.
+         */
+        DataExport: {
+            account: components["schemas"]["ExportedAccount"];
+            /** Blocks */
+            blocks: components["schemas"]["ExportedBlock"][];
+            /** Confirmations */
+            confirmations: components["schemas"]["ExportedConfirmation"][];
+            /**
+             * Exportedat
+             * Format: date-time
+             */
+            exportedAt: string;
+            /** Identities */
+            identities: components["schemas"]["ExportedIdentity"][];
+            /** Moderationdecisions */
+            moderationDecisions: components["schemas"]["ExportedDecision"][];
+            /** Photos */
+            photos: components["schemas"]["ExportedPhoto"][];
+            /** Places */
+            places: components["schemas"]["PlaceSummary"][];
+            /** Ratings */
+            ratings: components["schemas"]["ExportedRating"][];
+            /** Reports */
+            reports: components["schemas"]["Report"][];
+            /** Sessions */
+            sessions: components["schemas"]["ExportedSession"][];
+        };
+        /**
+         * DecisionKind
+         * @enum {string}
+         */
+        DecisionKind: "hide" | "dismiss" | "unhide" | "suspend" | "lift_suspension";
         /** DevicePosition */
         DevicePosition: {
             /**
@@ -1043,6 +1758,140 @@ export interface components {
             };
             /** Message */
             message: string;
+        };
+        /** ExportedAccount */
+        ExportedAccount: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Displayname */
+            displayName: string | null;
+            /** Email */
+            email: string | null;
+            /** Haspassword */
+            hasPassword: boolean;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Issuspended */
+            isSuspended: boolean;
+            language: components["schemas"]["Language"];
+            role: components["schemas"]["Role"];
+            /**
+             * Rulesacceptedat
+             * Format: date-time
+             */
+            rulesAcceptedAt: string;
+            /** Suspendedat */
+            suspendedAt: string | null;
+        };
+        /** ExportedBlock */
+        ExportedBlock: {
+            blockedUser: components["schemas"]["Member"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** ExportedConfirmation */
+        ExportedConfirmation: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Distancem */
+            distanceM: number;
+            /**
+             * Placeid
+             * Format: uuid
+             */
+            placeId: string;
+        };
+        /** ExportedDecision */
+        ExportedDecision: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            kind: components["schemas"]["DecisionKind"];
+            /** Photoid */
+            photoId: string | null;
+            /** Placeid */
+            placeId: string | null;
+        };
+        /** ExportedIdentity */
+        ExportedIdentity: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            provider: components["schemas"]["Provider"];
+            /** Subject */
+            subject: string;
+        };
+        /** ExportedPhoto */
+        ExportedPhoto: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Height */
+            height: number;
+            /** Hidden */
+            hidden: boolean;
+            hiddenReason: components["schemas"]["ReportReason"] | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Mediaid
+             * Format: uuid
+             */
+            mediaId: string;
+            /**
+             * Placeid
+             * Format: uuid
+             */
+            placeId: string;
+            uploader: components["schemas"]["Member"];
+            /** Url */
+            url: string;
+            /** Width */
+            width: number;
+        };
+        /** ExportedRating */
+        ExportedRating: {
+            /**
+             * Placeid
+             * Format: uuid
+             */
+            placeId: string;
+            /** Stars */
+            stars: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /** ExportedSession */
+        ExportedSession: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
         };
         /**
          * GeocodeKind
@@ -1087,6 +1936,22 @@ export interface components {
              * @constant
              */
             status: "ok";
+        };
+        /** HiddenItem */
+        HiddenItem: {
+            /**
+             * Hiddenat
+             * Format: date-time
+             */
+            hiddenAt: string;
+            hiddenBy: components["schemas"]["Member"] | null;
+            reason: components["schemas"]["ReportReason"];
+            target: components["schemas"]["ModerationTarget"];
+        };
+        /** HiddenItemList */
+        HiddenItemList: {
+            /** Items */
+            items: components["schemas"]["HiddenItem"][];
         };
         /**
          * ImageSize
@@ -1136,6 +2001,33 @@ export interface components {
              * Format: uuid
              */
             id: string;
+        };
+        /**
+         * ModerationTarget
+         * @description A preview of a place or photo. A photo has a `mediaId`, and its place's title.
+         */
+        ModerationTarget: {
+            author: components["schemas"]["Member"] | null;
+            category: components["schemas"]["Category"];
+            /** Description */
+            description: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Isauthorsuspended */
+            isAuthorSuspended: boolean;
+            /** Mediaid */
+            mediaId: string | null;
+            /**
+             * Placeid
+             * Format: uuid
+             */
+            placeId: string;
+            /** Title */
+            title: string;
+            type: components["schemas"]["TargetType"];
         };
         /** NewPhoto */
         NewPhoto: {
@@ -1234,6 +2126,21 @@ export interface components {
         NewRating: {
             /** Stars */
             stars: number;
+        };
+        /** NewReport */
+        NewReport: {
+            /**
+             * Note
+             * @default
+             */
+            note?: string;
+            reason: components["schemas"]["ReportReason"];
+            /**
+             * Targetid
+             * Format: uuid
+             */
+            targetId: string;
+            targetType: components["schemas"]["TargetType"];
         };
         /** PasswordChange */
         PasswordChange: {
@@ -1550,6 +2457,24 @@ export interface components {
             language: components["schemas"]["Language"];
             role: components["schemas"]["Role"];
         };
+        /**
+         * ProfileChanges
+         * @description A field that is absent or null stays as it is.
+         */
+        ProfileChanges: {
+            /**
+             * Displayname
+             * @default null
+             */
+            displayName?: string | null;
+            /** @default null */
+            language?: components["schemas"]["Language"] | null;
+        };
+        /**
+         * Provider
+         * @enum {string}
+         */
+        Provider: "apple" | "google";
         /** ProviderSignIn */
         ProviderSignIn: {
             /** Identitytoken */
@@ -1561,6 +2486,33 @@ export interface components {
              * @description The token's nonce claim is its SHA-256, in hex.
              */
             nonce: string;
+        };
+        /** QueuedReport */
+        QueuedReport: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Flagged */
+            flagged: boolean;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Note */
+            note: string;
+            reason: components["schemas"]["ReportReason"];
+            reporter: components["schemas"]["Member"];
+            state: components["schemas"]["ReportState"];
+            target: components["schemas"]["ModerationTarget"];
+            /**
+             * Targetid
+             * Format: uuid
+             */
+            targetId: string;
+            targetType: components["schemas"]["TargetType"];
         };
         /** Registration */
         Registration: {
@@ -1576,11 +2528,44 @@ export interface components {
             /** Password */
             password: string;
         };
+        /** Report */
+        Report: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Note */
+            note: string;
+            reason: components["schemas"]["ReportReason"];
+            state: components["schemas"]["ReportState"];
+            /**
+             * Targetid
+             * Format: uuid
+             */
+            targetId: string;
+            targetType: components["schemas"]["TargetType"];
+        };
+        /** ReportQueue */
+        ReportQueue: {
+            /** Reports */
+            reports: components["schemas"]["QueuedReport"][];
+        };
         /**
          * ReportReason
          * @enum {string}
          */
         ReportReason: "wrong" | "closed" | "unsafe" | "inappropriate" | "other";
+        /**
+         * ReportState
+         * @enum {string}
+         */
+        ReportState: "open" | "resolved" | "dismissed";
         /**
          * Role
          * @enum {string}
@@ -1604,6 +2589,26 @@ export interface components {
             /** Googleiosclientid */
             googleIosClientId: string | null;
         };
+        /** Suspension */
+        Suspension: {
+            member: components["schemas"]["Member"];
+            /**
+             * Suspendedat
+             * Format: date-time
+             */
+            suspendedAt: string;
+            suspendedBy: components["schemas"]["Member"] | null;
+        };
+        /** SuspensionList */
+        SuspensionList: {
+            /** Suspensions */
+            suspensions: components["schemas"]["Suspension"][];
+        };
+        /**
+         * TargetType
+         * @enum {string}
+         */
+        TargetType: "place" | "photo";
         /** TileBounds */
         TileBounds: {
             /** East */
