@@ -1,12 +1,15 @@
 """A local stand-in for Apple's and Google's identity services, with keys of its own.
 
 It issues a token for any address. A server trusts it only when its settings name this issuer's URLs
-in place of the providers'. Keys and grants live in memory, so it needs a single process.
+in place of the providers'. Its keys are in a file, so that every worker has the same ones.
 """
 
+import fcntl
+import json
 import secrets
 import time
 from hashlib import sha256
+from pathlib import Path
 from typing import Any
 
 from flask import Blueprint, abort, request
@@ -16,6 +19,8 @@ from joserfc.jwk import ECKey, KeySet, RSAKey
 
 URL_PREFIX = "/dev/identity"
 TOKEN_LIFETIME_SECONDS = 600
+AUTHORIZATION_CODE_PREFIX = "code."
+REFRESH_TOKEN_PREFIX = "refresh."
 APPLE_TEAM_ID = "LOCALTEAM0"
 ISSUER_BY_PROVIDER = {"apple": "https://appleid.apple.com", "google": "https://accounts.google.com"}
 CLIENT_ID_BY_PROVIDER = {"apple": "local-apple-client", "google": "local-google-client"}
@@ -25,12 +30,26 @@ def generate_signing_key() -> RSAKey:
     return RSAKey.generate_key(2048, auto_kid=True)
 
 
+def load_keys(key_path: Path) -> tuple[RSAKey, ECKey]:
+    """Return the signing key and Apple's client key, which the first caller generates."""
+    key_path.parent.mkdir(parents=True, exist_ok=True)
+    with key_path.open("a") as key_file:
+        fcntl.flock(key_file, fcntl.LOCK_EX)
+        if key_path.stat().st_size == 0:
+            keys = [generate_signing_key(), ECKey.generate_key("P-256")]
+            json.dump([key.as_dict(private=True) for key in keys], key_file)
+    signing_key, apple_client_key = json.loads(key_path.read_text())
+    return RSAKey.import_key(signing_key), ECKey.import_key(apple_client_key)
+
+
+def create_authorization_code() -> str:
+    return AUTHORIZATION_CODE_PREFIX + secrets.token_urlsafe()
+
+
 class IdentityIssuer:
-    def __init__(self) -> None:
-        self.signing_key = generate_signing_key()
-        self.apple_client_key = ECKey.generate_key("P-256")
-        self.authorization_codes: set[str] = set()
-        self.refresh_tokens: set[str] = set()
+    def __init__(self, key_path: Path = Path("var/identity-keys.json")) -> None:
+        self.signing_key, self.apple_client_key = load_keys(key_path)
+        self.revoked_tokens: list[str] = []
 
     def build_settings(self, origin: str) -> dict[str, Any]:
         """Return the settings that make a server trust this issuer, served at `origin`."""
@@ -73,11 +92,6 @@ class IdentityIssuer:
         header = {"alg": "RS256", "kid": self.signing_key.kid}
         return jwt.encode(header, present_claims, self.signing_key)
 
-    def create_authorization_code(self) -> str:
-        authorization_code = secrets.token_urlsafe()
-        self.authorization_codes.add(authorization_code)
-        return authorization_code
-
     def get_public_keys(self) -> dict[str, Any]:
         return dict(KeySet([self.signing_key]).as_dict(private=False))
 
@@ -87,21 +101,18 @@ class IdentityIssuer:
         claims = self.build_claims(body["provider"], body["email"], body["nonceHash"])
         return {
             "identityToken": self.sign_claims(claims),
-            "authorizationCode": self.create_authorization_code(),
+            "authorizationCode": create_authorization_code(),
         }
 
     def exchange_authorization_code(self) -> dict[str, str]:
         self.authenticate_apple_client()
-        if request.form["code"] not in self.authorization_codes:
+        if not request.form["code"].startswith(AUTHORIZATION_CODE_PREFIX):
             abort(400, "invalid_grant")
-        self.authorization_codes.remove(request.form["code"])
-        refresh_token = secrets.token_urlsafe()
-        self.refresh_tokens.add(refresh_token)
-        return {"refresh_token": refresh_token}
+        return {"refresh_token": REFRESH_TOKEN_PREFIX + request.form["code"]}
 
     def revoke_refresh_token(self) -> str:
         self.authenticate_apple_client()
-        self.refresh_tokens.discard(request.form["token"])
+        self.revoked_tokens.append(request.form["token"])
         return ""
 
     def authenticate_apple_client(self) -> None:

@@ -89,9 +89,3 @@ def consume_code(challenge_id: UUID, code: str, *purposes: ChallengePurpose) -> 
     db.session.delete(challenge)
     db.session.flush()
     return challenge
-
-
-def delete_expired_challenges() -> None:
-    is_expired = EmailChallenge.expires_at <= get_current_time()
-    db.session.execute(delete(EmailChallenge).where(is_expired))
-    db.session.commit()

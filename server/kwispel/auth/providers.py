@@ -1,6 +1,6 @@
 """Sign-in with Apple and Google."""
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kwispel.auth.apple_tokens import store_apple_refresh_token
@@ -16,7 +16,6 @@ from kwispel.auth.schemas import AppleSignIn, ProviderSignIn, SessionGrant
 from kwispel.auth.sessions import grant_session
 from kwispel.auth.users import get_or_create_user
 from kwispel.extensions import db
-from kwispel.models import get_current_time
 
 
 def consume_nonce(claims: IdentityClaims) -> None:
@@ -52,8 +51,3 @@ def sign_in_with_apple(sign_in: AppleSignIn) -> SessionGrant:
     if sign_in.authorization_code is not None:
         store_apple_refresh_token(grant.user.id, sign_in.authorization_code)
     return grant
-
-
-def delete_expired_nonces() -> None:
-    db.session.execute(delete(UsedNonce).where(UsedNonce.expires_at < get_current_time()))
-    db.session.commit()

@@ -102,15 +102,17 @@ def sign_in_with_google(body: ProviderSignIn) -> SessionGrant:
 @blueprint.delete("/auth/session")
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
-def sign_out() -> None:
+def sign_out() -> str:
     """End the caller's session."""
     end_session(get_current_session())
+    return ""
 
 
 @blueprint.put("/me/password")
 @blueprint.auth_required(token_auth)
 @blueprint.input(PasswordChange, arg_name="body")
 @blueprint.output(EmptySchema, status_code=204)
-def change_password(body: PasswordChange) -> None:
+def change_password(body: PasswordChange) -> str:
     """Set the caller's password and end their other sessions, or answer 403 `wrong_password`."""
     passwords.change_password(lock_active_user(), get_current_session(), body)
+    return ""

@@ -10,9 +10,7 @@ from sqlalchemy import delete
 from kwispel.auth.errors import UnauthorizedError
 from kwispel.auth.models import User, UserSession
 from kwispel.auth.schemas import Profile, SessionGrant
-from kwispel.config import SESSION_LIFETIME
 from kwispel.extensions import db
-from kwispel.models import get_current_time
 
 
 def create_session_token(user: User) -> str:
@@ -44,10 +42,4 @@ def load_session(token: str) -> UserSession:
 
 def end_session(session: UserSession) -> None:
     db.session.execute(delete(UserSession).filter_by(id=session.id))
-    db.session.commit()
-
-
-def delete_expired_sessions() -> None:
-    is_expired = UserSession.created_at <= get_current_time() - SESSION_LIFETIME
-    db.session.execute(delete(UserSession).where(is_expired))
     db.session.commit()
