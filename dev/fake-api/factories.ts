@@ -1,0 +1,171 @@
+/** Stores rows directly: no daily limit, duplicate check, coverage check or event applies. */
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type {
+  Photo,
+  PlaceDetail,
+  PlaceSummary,
+  Profile,
+  Schemas,
+  SessionGrant,
+} from '@/lib/api/types';
+
+import { PROJECT_DIRECTORY } from '../runtime/project';
+import { grantSession, insertUser } from './accounts';
+import { requireRow } from './errors';
+import { buildSquare, offsetPosition } from './geometry';
+import { buildContent, isZoneCategory } from './place-content';
+import { addConfirmation, buildPhoto, insertPlace, setRating } from './places';
+import { insertReport, toReport } from './reports';
+import { toPhoto, toPlaceDetail, toProfile } from './responses';
+import { createStore, getCurrentTime, type Hiding, type Store } from './store';
+
+/** The Vrijthof in Maastricht, where the first place is created. */
+export const DEFAULT_POSITION = { lat: 50.8492, lon: 5.6885 };
+export const DEFAULT_PASSWORD = 'correct horse';
+
+// Further apart than the duplicate check reaches, and than pins cluster at street zoom.
+const PLACE_SPACING_M = 100;
+const ZONE_SIDE_M = 80;
+
+interface Reference {
+  id: string;
+}
+
+export type UserOptions = Partial<Profile> & { password?: string; blockedIds?: string[] };
+
+export interface PlaceOptions extends Partial<PlaceSummary> {
+  /** Null for a former member. A new user by default. */
+  author?: Reference | null;
+}
+
+export interface PhotoOptions extends Partial<
+  Pick<Photo, 'hidden' | 'hiddenReason' | 'createdAt'>
+> {
+  place: Reference;
+  uploader?: Reference;
+}
+
+export interface ReportOptions extends Partial<
+  Pick<Schemas['Report'], 'reason' | 'note' | 'state' | 'createdAt'>
+> {
+  /** A place or a photo. */
+  target: Reference;
+  reporter?: Reference;
+}
+
+/** Returns a JPEG file that both the fake API and the server accept. */
+export function readSamplePhoto(): Uint8Array<ArrayBuffer> {
+  return new Uint8Array(readFileSync(join(PROJECT_DIRECTORY, 'dev/server/data/photos/dune.jpg')));
+}
+
+function buildHiding(reason?: Schemas['ReportReason'] | null): Hiding {
+  return { reason: reason ?? 'inappropriate', hiddenAt: getCurrentTime(), moderatorId: null };
+}
+
+export class Factories {
+  /** The rows, for a test to inspect or change. */
+  readonly store: Store = createStore();
+
+  createUser({ hasPassword = true, isSuspended, ...fields }: UserOptions = {}): Profile {
+    const userNumber = this.store.users.size + 1;
+    const user = insertUser(this.store, {
+      email: `member${userNumber}@example.com`,
+      displayName: `Member ${userNumber}`,
+      language: 'en',
+      password: hasPassword ? DEFAULT_PASSWORD : null,
+      suspension: isSuspended ? { suspendedAt: getCurrentTime(), moderatorId: null } : null,
+      ...fields,
+    });
+    return toProfile(user);
+  }
+
+  createSession(user: Reference): SessionGrant {
+    return grantSession(this.store, requireRow(this.store.users.get(user.id)));
+  }
+
+  /** An unverified water point by default. Returns the place as a guest would get it. */
+  createPlace(options: PlaceOptions = {}): PlaceDetail {
+    const { author = this.createUser(), category = 'water_point', status, hiddenReason } = options;
+    const {
+      confirmCount = status === 'verified' ? 3 : 0,
+      ratingSum = 0,
+      ratingCount = 0,
+    } = options;
+    const { id = randomUUID(), createdAt = getCurrentTime(), updatedAt = createdAt } = options;
+    const placeCount = this.store.places.size;
+    const center = options.point ?? offsetPosition(DEFAULT_POSITION, placeCount * PLACE_SPACING_M);
+    const defaults = {
+      category,
+      title: `Place ${placeCount + 1}`,
+      point: center,
+      polygon: isZoneCategory(category) ? buildSquare(center, ZONE_SIDE_M) : null,
+      seasonal: Boolean(options.leashPeriods?.length),
+      venueType: 'cafe',
+      dogsInside: true,
+    } as const;
+    const place = insertPlace(this.store, {
+      ...buildContent({ ...defaults, ...options }, () => options.country ?? 'NL'),
+      ...{ id, authorId: author?.id ?? null, createdAt, updatedAt },
+      ...{ confirmCount, ratingSum, ratingCount },
+      isVerified: status === 'verified' || confirmCount >= 3,
+      hiding: status === 'hidden' ? buildHiding(hiddenReason) : null,
+    });
+    return toPlaceDetail(this.store, place, null);
+  }
+
+  createPhoto(options: PhotoOptions): Photo {
+    const { place, uploader = this.createUser(), hidden, hiddenReason, ...fields } = options;
+    const photo = buildPhoto({
+      placeId: place.id,
+      uploaderId: uploader.id,
+      content: readSamplePhoto(),
+      hiding: hidden ? buildHiding(hiddenReason) : null,
+      ...fields,
+    });
+    this.store.photos.set(photo.id, photo);
+    return toPhoto(this.store, photo);
+  }
+
+  createConfirmation({ place, user }: { place: Reference; user: Reference }): void {
+    addConfirmation(requireRow(this.store.places.get(place.id)), user.id);
+  }
+
+  createRating({ place, user, stars }: { place: Reference; user: Reference; stars: number }): void {
+    setRating(requireRow(this.store.places.get(place.id)), user.id, stars);
+  }
+
+  createReport({
+    target,
+    reporter = this.createUser(),
+    ...fields
+  }: ReportOptions): Schemas['Report'] {
+    const report = insertReport(this.store, {
+      targetType: this.store.photos.has(target.id) ? 'photo' : 'place',
+      targetId: target.id,
+      reporterId: reporter.id,
+      reason: 'wrong',
+      note: '',
+      ...fields,
+    });
+    return toReport(report);
+  }
+
+  /** The geocoder finds it by its `name` or its `matchedName`. */
+  createGeocodeResult(
+    fields: Partial<Schemas['GeocodeResult']> & { name: string },
+  ): Schemas['GeocodeResult'] {
+    const result: Schemas['GeocodeResult'] = {
+      matchedName: null,
+      kind: 'locality',
+      parent: null,
+      country: 'NL',
+      ...DEFAULT_POSITION,
+      ...fields,
+    };
+    this.store.geocodeResults.push(result);
+    return result;
+  }
+}
