@@ -58,7 +58,7 @@ def configure_openapi(app: APIFlask) -> None:
     app.spec_processor(process_document)
 
 
-def describe_repeat_response(schema: type[BaseModel]) -> dict[int, dict[str, Any]]:
+def describe_repeat_response(schema: type[BaseModel]) -> dict[int | str, dict[str, Any]]:
     """Document the 200 with which a route that creates `schema` answers a repeated request."""
     content = {"application/json": {"schema": {"$ref": SCHEMA_REFERENCE_PREFIX + schema.__name__}}}
     return {200: {"description": "A repeat of an earlier request", "content": content}}

@@ -16,7 +16,7 @@ from kwispel.models import get_current_time
 
 Job = Callable[[], object]
 
-# Counted from start-up, so that a job with a long interval also runs on a server that restarts often.
+# A job with a long interval must also run on a server that restarts often.
 FIRST_RUN_DELAY = timedelta(seconds=30)
 
 

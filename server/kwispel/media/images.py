@@ -36,16 +36,22 @@ def process_image(content: bytes) -> ProcessedImage:
     return ProcessedImage(image.width, image.height, jpeg_by_size)
 
 
+def fit_size(image: Image.Image, max_side_px: int) -> tuple[int, int]:
+    """Pillow's `thumbnail` can round the short side of a very narrow image down to 0."""
+    scale = min(1, max_side_px / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
+
+
 def decode_image(content: bytes) -> Image.Image:
     """Return the image upright, and reduced to the full size."""
-    max_side_px = MAX_SIDE_PX[ImageSize.FULL]
     try:
         image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise UnsupportedImageError("too_many_pixels")
-        # For a JPEG, `thumbnail` decodes at a reduced scale, which saves time and memory.
-        image.thumbnail((max_side_px, max_side_px), reducing_gap=1)
-        return ImageOps.exif_transpose(image)
+        size = fit_size(image, MAX_SIDE_PX[ImageSize.FULL])
+        # Makes a JPEG decode at a reduced scale, which saves time and memory.
+        image.draft(None, size)
+        return ImageOps.exif_transpose(image.resize(size))
     except UnidentifiedImageError as error:
         raise UnsupportedImageError("unknown_format") from error
     except Image.DecompressionBombError as error:
@@ -74,8 +80,7 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
 
 
 def encode_jpeg(image: Image.Image, max_side_px: int) -> bytes:
-    resized = image.copy()
-    resized.thumbnail((max_side_px, max_side_px))
+    resized = image.resize(fit_size(image, max_side_px))
     # Pillow would write some of `info`, such as the comment, into the new file.
     resized.info.clear()
     output = BytesIO()

@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 
 
 def init_socketio(app: Flask) -> None:
-    SocketIO(
+    SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode="gevent",
         # Long polling would need sticky sessions across workers.
@@ -48,7 +48,7 @@ def relay_forever(socketio: SocketIO, database_url: str) -> None:
             with open_listener(database_url) as connection:
                 if has_missed_events:
                     # Clients reconnect after a closed transport, and then refetch.
-                    socketio.server.eio.disconnect()
+                    socketio.server.eio.disconnect()  # type: ignore[attr-defined]
                 for notification in connection.notifies():
                     socketio.emit(EVENT_NAME, json.loads(notification.payload))
         except psycopg.Error as error:

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema, FileSchema
@@ -10,7 +11,6 @@ from kwispel.media.service import MAX_FILE_BYTES
 from kwispel.openapi import describe_repeat_response
 from kwispel.places import photos, schemas
 from kwispel.places.inputs import MediaQuery, NewPhoto
-from kwispel.places.models import Photo
 
 MEDIA_CACHE_LIFETIME = timedelta(hours=1)
 
@@ -27,7 +27,7 @@ def allow_large_body() -> None:
 @blueprint.input(NewPhoto, location="files", arg_name="upload")
 @blueprint.output(schemas.Photo, status_code=201)
 @blueprint.doc(responses=describe_repeat_response(schemas.Photo))
-def add_photo(place_id: UUID, upload: NewPhoto) -> tuple[Photo, int]:
+def add_photo(place_id: UUID, upload: NewPhoto) -> tuple[Any, int]:
     """Add a JPEG or PNG photo to a place. A repeat of the uploader's `id` changes nothing."""
     user = lock_contributor()
     if repeated_photo := photos.find_repeated_photo(upload.id, place_id, user):
@@ -46,7 +46,7 @@ def delete_photo(photo_id: UUID) -> str:
 
 
 @blueprint.get("/media/<uuid:media_id>")
-@blueprint.auth_required(token_auth, optional=True)
+@blueprint.auth_required(token_auth, optional=True)  # type: ignore[arg-type]
 @blueprint.input(MediaQuery, location="query", arg_name="query")
 @blueprint.output(FileSchema(), content_type="image/jpeg")
 def get_media(media_id: UUID, query: MediaQuery) -> Response:

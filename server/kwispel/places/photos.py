@@ -11,8 +11,8 @@ from kwispel.extensions import db
 from kwispel.media.images import ImageSize
 from kwispel.media.service import StoredImage, read_media, retain_media, store_image
 from kwispel.places.errors import IdConflictError, PhotoLimitReachedError
-from kwispel.places.locking import insert_with_client_id, lock_unhidden_place
-from kwispel.places.models import Photo
+from kwispel.places.locking import insert_with_client_id, lock_places, lock_unhidden_place
+from kwispel.places.models import Photo, Place
 from kwispel.places.visibility import can_open_photo
 from kwispel.rate_limits import RateLimit
 
@@ -66,12 +66,13 @@ def add_photo(photo_id: UUID, place_id: UUID, image: StoredImage, user: User) ->
 
 def delete_photo(photo_id: UUID, user: User) -> None:
     """Delete the uploader's own photo, also when its place has since been hidden."""
-    query = select(Photo.user_id).join(Photo.place).where(Photo.id == photo_id)
-    uploader_id = db.session.scalar(query.where(can_open_photo(user) | (Photo.user_id == user.id)))
-    if uploader_id is None:
+    query = select(Photo).join(Photo.place).where(Photo.id == photo_id)
+    photo = db.session.scalar(query.where(can_open_photo(user) | (Photo.user_id == user.id)))
+    if photo is None:
         raise NotFoundError("photo", photo_id)
-    if uploader_id != user.id:
+    if photo.user_id != user.id:
         raise ForbiddenError(f"Only its uploader can delete photo {photo_id}.")
+    lock_places(Place.id == photo.place_id)
     db.session.execute(delete(Photo).filter_by(id=photo_id))
     db.session.commit()
 

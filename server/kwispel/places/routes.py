@@ -18,10 +18,12 @@ from kwispel.places.schemas import PlaceDetail, PlaceList, ViewportContent
 from kwispel.places.summaries import get_place_detail
 
 blueprint = APIBlueprint("places", __name__, url_prefix="/places")
+# APIFlask annotates `optional` as a string.
+allow_guests = blueprint.auth_required(token_auth, optional=True)  # type: ignore[arg-type]
 
 
 @blueprint.get("")
-@blueprint.auth_required(token_auth, optional=True)
+@allow_guests
 @blueprint.input(ViewportQuery, location="query", arg_name="query")
 @blueprint.output(ViewportContent)
 def get_viewport(query: ViewportQuery) -> ViewportContent:
@@ -30,7 +32,7 @@ def get_viewport(query: ViewportQuery) -> ViewportContent:
 
 
 @blueprint.get("/nearby")
-@blueprint.auth_required(token_auth, optional=True)
+@allow_guests
 @blueprint.input(NearbyQuery, location="query", arg_name="query")
 @blueprint.output(PlaceList)
 def get_nearby_places(query: NearbyQuery) -> PlaceList:
@@ -39,7 +41,7 @@ def get_nearby_places(query: NearbyQuery) -> PlaceList:
 
 
 @blueprint.get("/search")
-@blueprint.auth_required(token_auth, optional=True)
+@allow_guests
 @blueprint.input(PlaceSearchQuery, location="query", arg_name="query")
 @blueprint.output(PlaceList)
 def search_places(query: PlaceSearchQuery) -> PlaceList:
@@ -48,7 +50,7 @@ def search_places(query: PlaceSearchQuery) -> PlaceList:
 
 
 @blueprint.get("/<uuid:place_id>")
-@blueprint.auth_required(token_auth, optional=True)
+@allow_guests
 @blueprint.output(PlaceDetail)
 def get_place(place_id: UUID) -> PlaceDetail:
     """Get a place with its author, its photos and the caller's own feedback."""

@@ -2,10 +2,12 @@
 
 import math
 from io import BytesIO
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from PIL import Image
+from sqlalchemy import text
 
+from kwispel.config import get_settings
 from kwispel.extensions import db
 from kwispel.media.service import retain_media, store_image
 from kwispel.places.content import build_columns
@@ -101,3 +103,31 @@ def create_photo(place=None, uploader=None, *, hidden=False):
 def upload_photo(client, place, file=None, **form):
     data = {"file": (file or build_image_file(), "photo.jpg"), **form}
     return client.post(f"/places/{place.id}/photos", data=data)
+
+
+def create_scattered_places(count, author, spacing_m=10, **fields):
+    """Store `count` water points on a grid to the north-east of UTRECHT, in one transaction."""
+    for index in range(count):
+        row, column = divmod(index, 20)
+        point = offset_position(UTRECHT, row * spacing_m, column * spacing_m)
+        content = NewPlace.model_validate(build_place_body(point=point, **fields))
+        db.session.add(Place(author=author, **build_columns(content.model_dump())))
+    db.session.commit()
+
+
+def list_stored_media_ids():
+    """Return the media id of each file in storage, so each id once for each image size."""
+    paths = get_settings().media_directory.rglob("*.jpg")
+    return [UUID(path.stem.rpartition("-")[0]) for path in paths]
+
+
+def list_miscounted_place_ids():
+    """Return the places whose counters differ from their rows."""
+    query = text("""
+        SELECT id FROM places WHERE (confirm_count, rating_count, rating_sum) <> (
+            (SELECT count(*) FROM confirmations WHERE place_id = places.id),
+            (SELECT count(*) FROM ratings WHERE place_id = places.id),
+            (SELECT coalesce(sum(stars), 0) FROM ratings WHERE place_id = places.id)
+        )
+    """)
+    return db.session.scalars(query).all()
