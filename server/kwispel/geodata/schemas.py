@@ -1,21 +1,8 @@
-from enum import StrEnum, auto
-
 from pydantic import Field
 
 from kwispel.geodata.coverage import Country
+from kwispel.geodata.models import GeocodeKind
 from kwispel.schemas import Latitude, Longitude, RequestModel, ResponseModel, SearchText
-
-
-class GeocodeKind(StrEnum):
-    LOCALITY = auto()
-    MUNICIPALITY = auto()
-    DISTRICT = auto()
-    NEIGHBOURHOOD = auto()
-    STATION = auto()
-    PARK = auto()
-    STREET = auto()
-    POSTCODE = auto()
-    ADDRESS = auto()
 
 
 class GeocodeQuery(RequestModel):

@@ -1,0 +1,1 @@
+"""Finds towns, streets, addresses, postcodes and parks by name."""

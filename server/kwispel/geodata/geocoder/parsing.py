@@ -1,0 +1,80 @@
+"""Lists the ways to read a query as a name, a house number and an area.
+
+"Plein 1944" is a name and "Plein 12" an address; only the index can tell, so each is tried.
+"""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import islice
+
+from kwispel.geodata.geocoder.keys import build_number_key
+from kwispel.geodata.text import fold_text
+
+MAX_WORD_COUNT = 12
+MAX_AREA_WORD_COUNT = 4
+MAX_READING_COUNT = 32
+MAX_NUMBER_WORD_COUNT = 3
+
+NUMBER_WORD = re.compile(r"[0-9]{1,5}([a-z]{1,4}[0-9]*)?")
+SUFFIX_WORD = re.compile(r"[0-9]{1,4}[a-z]?|[a-z][0-9]*|bis|bs[a-z]?|bus|bte|hs|ii+|rd|zw")
+NAME_JOINED_TO_NUMBER = re.compile(r"(?<=[a-z]{4})(?=[0-9])")
+SPACE_IN_DUTCH_POSTCODE = re.compile(r"(?<=\b[1-9][0-9]{3}) (?=[a-z]{2}\b)")
+POSTCODE_WORD = re.compile(r"[1-9][0-9]{3}([a-z]{2})?")
+TRAILING_COUNTRY = re.compile(r" (nederland|(the )?netherlands|pays bas|belgi(e|que|um))$")
+
+Words = tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class Reading:
+    name: Words
+    # A town or postcode in which to look for the name; empty for none.
+    area: Words
+    number_key: str | None
+    # The last part of the query may still be being typed, so it matches as a prefix.
+    is_area_last: bool
+
+
+def list_word_sequences(query: str) -> list[Words]:
+    """Return the query's words, also without a postcode that merely precedes the town."""
+    text = TRAILING_COUNTRY.sub("", NAME_JOINED_TO_NUMBER.sub(" ", fold_text(query)))
+    sequences = [tuple(text.split()[:MAX_WORD_COUNT])]
+    for variant in (SPACE_IN_DUTCH_POSTCODE.sub("", text), text):
+        words = variant.split()[:MAX_WORD_COUNT]
+        indexes = [index for index, word in enumerate(words[:-1]) if POSTCODE_WORD.fullmatch(word)]
+        if indexes and words[indexes[-1] + 1].isalpha():
+            sequences.insert(0, (*words[: indexes[-1]], *words[indexes[-1] + 1 :]))
+            break
+    return sequences
+
+
+def extract_house_numbers(words: Words) -> Iterator[tuple[Words, str | None]]:
+    """Yield the remaining words for each possible house number, then all words without one."""
+    for start, word in enumerate(words):
+        if not NUMBER_WORD.fullmatch(word):
+            continue
+        for end in range(start + 1, min(start + MAX_NUMBER_WORD_COUNT, len(words)) + 1):
+            if not all(map(SUFFIX_WORD.fullmatch, words[start + 1 : end])):
+                break
+            yield words[:start] + words[end:], build_number_key(" ".join(words[start:end]))
+    yield words, None
+
+
+def split_off_area(words: Words, number_key: str | None) -> Iterator[Reading]:
+    if words:
+        yield Reading(words, (), number_key, is_area_last=False)
+    for length in range(1, min(MAX_AREA_WORD_COUNT + 1, len(words))):
+        yield Reading(words[:-length], words[-length:], number_key, is_area_last=True)
+        yield Reading(words[length:], words[:length], number_key, is_area_last=False)
+
+
+def list_readings(query: str) -> list[Reading]:
+    """Return at most MAX_READING_COUNT readings, those with the shortest area first."""
+    readings = dict.fromkeys(
+        reading
+        for words in list_word_sequences(query)
+        for remaining_words, number_key in extract_house_numbers(words)
+        for reading in split_off_area(remaining_words, number_key)
+    )
+    return list(islice(sorted(readings, key=lambda reading: len(reading.area)), MAX_READING_COUNT))

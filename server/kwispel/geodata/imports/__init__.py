@@ -1,0 +1,1 @@
+"""Loads the bundled data and OpenStreetMap extracts into the database."""

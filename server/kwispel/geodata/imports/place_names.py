@@ -1,0 +1,114 @@
+"""Reads the bundled names of towns, municipalities, districts and stations."""
+
+import math
+import re
+from collections import defaultdict
+from dataclasses import dataclass
+from functools import cache
+
+from kwispel.geodata.coverage import Country
+from kwispel.geodata.distance import estimate_distance_km
+from kwispel.geodata.files import DATA_DIRECTORY, read_csv
+from kwispel.geodata.models import GeocodeKind
+from kwispel.geodata.text import fold_text
+
+PLACE_NAMES_PATH = DATA_DIRECTORY / "place_names.csv.gz"
+MIN_POPULATION = 500
+NAMESAKE_RADIUS_KM = {
+    GeocodeKind.LOCALITY: 3,
+    GeocodeKind.MUNICIPALITY: 20,
+    GeocodeKind.NEIGHBOURHOOD: 6,
+    GeocodeKind.DISTRICT: 6,
+    GeocodeKind.STATION: 6,
+}
+# The statistics office numbers its districts: "Wijk 03 Overvecht".
+DISTRICT_NUMBER = re.compile(r"^Wijk \d+:? *")
+PARENT_NAMES = {
+    "'s-Gravenhage": "Den Haag",
+    "Brussels Hoofdstedelijk Gewest": "Brussel",
+    "Fryslan": "Fryslân",
+    "Henegouwen": "Hainaut",
+    "Luik": "Liège",
+    "Luxemburg": "Luxembourg",
+    "Namen": "Namur",
+    "Provincie Antwerpen": "Antwerpen",
+    "Sudwest-Fryslan": "Súdwest-Fryslân",
+    "Waals-Brabant": "Brabant wallon",
+}
+
+
+@dataclass
+class PlaceName:
+    kind: GeocodeKind
+    name: str
+    alternate_names: list[str]
+    parent: str
+    country: Country
+    population: int
+    lon: float
+    lat: float
+    is_namesake: bool = False
+
+    @property
+    def importance(self) -> float:
+        size = math.log10(self.population)
+        match self.kind:
+            case GeocodeKind.LOCALITY:
+                return size
+            case GeocodeKind.MUNICIPALITY:
+                return size - 1
+            case GeocodeKind.STATION:
+                return 1 if self.is_namesake else 3
+            case _:
+                return size - 1.5
+
+
+def parse_row(row: dict[str, str]) -> PlaceName:
+    return PlaceName(
+        kind=GeocodeKind(row["kind"]),
+        name=DISTRICT_NUMBER.sub("", row["name"]),
+        # "Brussel (Elsene)" would make every commune a match for "brussel".
+        alternate_names=[
+            name for name in row["alternate_names"].split("|") if name and "(" not in name
+        ],
+        parent=PARENT_NAMES.get(row["parent"], row["parent"]),
+        country=Country(row["country"]),
+        population=max(int(row["population"] or 0), MIN_POPULATION),
+        lon=float(row["lon"]),
+        lat=float(row["lat"]),
+    )
+
+
+def mark_namesakes(places: list[PlaceName]) -> None:
+    """Mark each place that has the name of a nearby place of a more prominent kind."""
+    kinds = list(NAMESAKE_RADIUS_KM)
+    places_by_name: dict[str, list[PlaceName]] = defaultdict(list)
+    for place in sorted(places, key=lambda place: (kinds.index(place.kind), -place.population)):
+        place.is_namesake = any(
+            estimate_distance_km(place, other) < NAMESAKE_RADIUS_KM[place.kind]
+            for other in places_by_name[fold_text(place.name)]
+        )
+        for name in (place.name, *place.alternate_names):
+            places_by_name[fold_text(name)].append(place)
+
+
+def assign_provinces(places: list[PlaceName]) -> None:
+    """Give a Dutch town its province where the municipality would only repeat its name."""
+    province_by_municipality = {
+        PARENT_NAMES.get(place.name, place.name): place.parent
+        for place in places
+        if place.kind == GeocodeKind.MUNICIPALITY
+    }
+    for place in places:
+        is_dutch_town = (place.kind, place.country) == (GeocodeKind.LOCALITY, Country.NL)
+        if is_dutch_town and place.parent.startswith(place.name):
+            place.parent = province_by_municipality.get(place.parent, place.parent)
+
+
+@cache
+def read_place_names() -> list[PlaceName]:
+    """Return the bundled names. Of a town's namesakes, only the station is kept."""
+    places = [place for place in map(parse_row, read_csv(PLACE_NAMES_PATH)) if place.name]
+    mark_namesakes(places)
+    assign_provinces(places)
+    return [place for place in places if not place.is_namesake or place.kind == GeocodeKind.STATION]

@@ -1,0 +1,1 @@
+"""Renders and caches the raster tiles of the basemap."""
