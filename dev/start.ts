@@ -1,0 +1,135 @@
+/** `npm run dev`: prepares the database, then runs the API, the mail catcher and both bundlers. */
+import { spawnSync } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+
+import concurrently from 'concurrently';
+
+import { EXPO_ENVIRONMENT } from './runtime/expo';
+import { isPortFree, LOOPBACK_ADDRESS, waitForUrl } from './runtime/ports';
+import { OUTPUT_DIRECTORY, runScript, SERVER_DIRECTORY, SetupError } from './runtime/project';
+import {
+  buildGunicornArguments,
+  buildMailCatcherArguments,
+  buildServerEnvironment,
+  findPython,
+} from './runtime/server';
+import users from './server/data/users.json';
+
+const DEFAULT_API_PORT = 8000;
+
+async function resolvePort(variableName: string, defaultPort: number): Promise<number> {
+  const port = Number(process.env[variableName] || defaultPort);
+  if (!(await isPortFree(port))) {
+    throw new SetupError(`Port ${port} is not available: free it, or set ${variableName}.`);
+  }
+  return port;
+}
+
+async function resolvePorts() {
+  return {
+    api: await resolvePort('API_PORT', DEFAULT_API_PORT),
+    phone: await resolvePort('PHONE_PORT', 8081),
+    preview: await resolvePort('PREVIEW_PORT', 8082),
+    inbox: await resolvePort('INBOX_PORT', 8025),
+    smtp: await resolvePort('SMTP_PORT', 1025),
+  };
+}
+
+type Ports = Awaited<ReturnType<typeof resolvePorts>>;
+
+/** Returns the address at which a phone on the same network reaches this machine. */
+function findNetworkHost(): string {
+  const networkAddress = Object.values(networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  return process.env.NETWORK_HOST || (networkAddress?.address ?? LOOPBACK_ADDRESS);
+}
+
+function prepareDatabase(python: string, environment: NodeJS.ProcessEnv): void {
+  const { status } = spawnSync(python, ['-m', 'dev.server.prepare'], {
+    cwd: SERVER_DIRECTORY,
+    env: environment,
+    stdio: 'inherit',
+  });
+  if (status !== 0) {
+    process.exit(1);
+  }
+}
+
+function joinCommand(...words: string[]): string {
+  return words.map((word) => `"${word}"`).join(' ');
+}
+
+async function printSummaryWhenReady(ports: Ports, host: string): Promise<void> {
+  await Promise.all([
+    waitForUrl(`http://${LOOPBACK_ADDRESS}:${ports.api}/health`),
+    waitForUrl(`http://${LOOPBACK_ADDRESS}:${ports.inbox}/healthz`),
+    waitForUrl(`http://localhost:${ports.phone}/status`),
+    waitForUrl(`http://localhost:${ports.preview}/status`),
+  ]);
+  const query = ports.api === DEFAULT_API_PORT ? '' : `/?api=http://localhost:${ports.api}`;
+  const { member, newMember, moderator } = users.logins;
+  console.log(`
+Kwispel is running. Ctrl-C stops it.
+
+  Browser preview   http://localhost:${ports.preview}${query}
+  Phones            http://${host}:${ports.phone} (in a development build)
+  API               http://${host}:${ports.api}
+  Mail inbox        http://localhost:${ports.inbox}
+
+Test logins, all with the password ${users.password}
+
+  Member            ${member.email}
+  New member        ${newMember.email}
+  Moderator         ${moderator.email}
+`);
+}
+
+runScript(async () => {
+  const python = findPython();
+  const ports = await resolvePorts();
+  const host = findNetworkHost();
+  const apiUrl = `http://${host}:${ports.api}`;
+  const serverEnvironment = {
+    MEDIA_DIRECTORY: join(OUTPUT_DIRECTORY, 'media'),
+    TILE_CACHE_DIRECTORY: join(OUTPUT_DIRECTORY, 'tiles'),
+    ...buildServerEnvironment(host, ports.api, ports.smtp),
+  };
+  prepareDatabase(python, serverEnvironment);
+
+  const gunicornArguments = ['--reload', ...buildGunicornArguments('0.0.0.0', ports.api)];
+  const { result } = concurrently(
+    [
+      {
+        name: 'api',
+        command: joinCommand(python, '-m', 'gunicorn', ...gunicornArguments),
+        cwd: SERVER_DIRECTORY,
+        env: serverEnvironment,
+      },
+      {
+        name: 'mail',
+        command: joinCommand('maildev', ...buildMailCatcherArguments(ports.smtp, ports.inbox)),
+      },
+      {
+        name: 'preview',
+        command: `expo start dev/preview --port ${ports.preview}`,
+        env: EXPO_ENVIRONMENT,
+      },
+      {
+        name: 'phone',
+        command: `expo start --dev-client --port ${ports.phone}`,
+        env: { ...EXPO_ENVIRONMENT, API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+        // It keeps the terminal, for its QR code and its keyboard commands.
+        raw: true,
+      },
+    ],
+    { killOthersOn: ['success', 'failure'], successCondition: 'first', prefixColors: 'auto' },
+  );
+  void printSummaryWhenReady(ports, host);
+  // The process that failed has printed its own error.
+  await result.then(
+    () => process.exit(0),
+    () => process.exit(1),
+  );
+});
