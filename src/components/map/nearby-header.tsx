@@ -1,0 +1,72 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
+import type { ViewportPlaces } from '@/hooks/use-viewport-places';
+import { clearFilters, filtersStore, hasActiveFilter } from '@/lib/places/filters';
+
+export const NEARBY_HEADER_HEIGHT = 58;
+
+interface NearbyHeaderProps {
+  viewportPlaces: ViewportPlaces;
+  isAroundUser: boolean;
+  isListOpen: boolean;
+  onToggleList: () => void;
+}
+
+function describeCount({ countInView, isLoading, error }: ViewportPlaces, t: TFunction): string {
+  if (countInView > 0) return t('map.placesInView', { count: countInView });
+  if (isLoading) return t('map.searching');
+  return t(error ? 'map.loadFailed' : 'map.nothingInView');
+}
+
+function describeList(props: NearbyHeaderProps, t: TFunction): string {
+  if (props.isListOpen) return t(props.isAroundUser ? 'map.nearestToYou' : 'map.nearestToCenter');
+  return t(props.viewportPlaces.countInView > 0 ? 'map.zoomHint' : 'map.nearestHint');
+}
+
+function SingleLine(props: Parameters<typeof Text>[0]): ReactNode {
+  return <Text numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE} {...props} />;
+}
+
+export function NearbyHeader(props: NearbyHeaderProps): ReactNode {
+  const { viewportPlaces, isListOpen, onToggleList } = props;
+  const { t } = useTranslation();
+  const isFiltered = useStore(filtersStore, hasActiveFilter);
+  const hasFailed = viewportPlaces.error !== null && viewportPlaces.countInView === 0;
+  const action = hasFailed
+    ? { label: t('common.retry'), onPress: viewportPlaces.refetch }
+    : isFiltered && { label: t('map.clearFilters'), onPress: clearFilters };
+
+  return (
+    <View style={styles.header}>
+      <Touchable aria-expanded={isListOpen} onPress={onToggleList} style={styles.summary}>
+        <SingleLine variant="subtitle">{describeCount(viewportPlaces, t)}</SingleLine>
+        <SingleLine variant="caption">{describeList(props, t)}</SingleLine>
+      </Touchable>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <SingleLine variant="rowTitle" color={colors.primary}>
+            {action.label}
+          </SingleLine>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    height: NEARBY_HEADER_HEIGHT,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  summary: { flex: 1, paddingTop: 2 },
+  action: { height: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,38 @@
+import { useMemo, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePlaceSheetPeekHeight } from '@/components/places/place-sheet';
+import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheet-styles';
+import { sizes } from '@/constants/theme';
+import type { Size } from '@/lib/geometry/viewport';
+import type { MapFrame } from '@/lib/map/framing';
+
+import { TOOLBAR_HEIGHT } from './map-toolbar';
+import { NEARBY_HEADER_HEIGHT } from './nearby-header';
+
+const COLLAPSED_HEIGHT = SHEET_HANDLE_HEIGHT + NEARBY_HEADER_HEIGHT;
+const HALF_OPEN_FRACTION = 0.36;
+
+interface MapLayout {
+  frame: MapFrame;
+  snapPoints: [collapsed: number, halfOpen: number, full: number];
+  snapIndex: number;
+  setSnapIndex: (snapIndex: number) => void;
+}
+
+/** The position of the nearby list, and how much of the map the toolbar and the sheets cover. */
+export function useMapLayout(size: Size, hasSelection: boolean): MapLayout {
+  const insets = useSafeAreaInsets();
+  const [snapIndex, setSnapIndex] = useState(0);
+  const topInset = insets.top + TOOLBAR_HEIGHT;
+  const snapPoints = useMemo<MapLayout['snapPoints']>(
+    () => [COLLAPSED_HEIGHT, Math.round(size.height * HALF_OPEN_FRACTION), size.height - topInset],
+    [size.height, topInset],
+  );
+
+  // The place sheet also covers the tab bar, which lies below the map.
+  const placeSheetInset = usePlaceSheetPeekHeight() - sizes.tabBar - insets.bottom;
+  const listInset = snapIndex === 0 ? snapPoints[0] : snapPoints[1];
+  const frame = { size, topInset, bottomInset: hasSelection ? placeSheetInset : listInset };
+  return { frame, snapPoints, snapIndex, setSnapIndex };
+}

@@ -1,0 +1,45 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CATEGORY_STYLES } from '@/constants/categories';
+import { radii } from '@/constants/theme';
+import { getMediaSource } from '@/lib/api/media';
+import type { Category } from '@/lib/api/types';
+
+interface CategoryTileProps {
+  category: Category;
+  size?: number;
+  isRound?: boolean;
+  /** A photo that covers the icon once it has loaded. */
+  mediaId?: string | null;
+}
+
+/** A category's icon on its tint. */
+export function CategoryTile({
+  category,
+  size = 64,
+  isRound,
+  mediaId,
+}: CategoryTileProps): ReactNode {
+  const { color, tint, icon: Icon } = CATEGORY_STYLES[category];
+  const borderRadius = isRound ? radii.full : radii.control;
+  return (
+    <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: tint }]}>
+      <Icon size={Math.min(size / 2, 28)} color={color} />
+      {mediaId && (
+        <Image
+          alt=""
+          source={getMediaSource(mediaId, 'thumbnail')}
+          recyclingKey={mediaId}
+          transition={150}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

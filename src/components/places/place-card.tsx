@@ -1,0 +1,42 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/ui/list-card';
+import type { PlaceSummary } from '@/lib/api/types';
+import { formatDistance, joinFacts } from '@/lib/i18n/format';
+import { openPlace } from '@/lib/navigation';
+import { describeDogsInside, describePlaceKind } from '@/lib/places/describe-place';
+
+import { CategoryTile } from './category-tile';
+import { RatingSummary } from './rating-summary';
+import { StatusBadge } from './status-badge';
+
+interface PlaceCardProps {
+  place: PlaceSummary;
+  distanceM?: number;
+  /** Replaces the fact that follows the kind of place. */
+  note?: string;
+}
+
+/** A place in a list. Pressing it opens the place on the map. */
+export const PlaceCard = memo(function PlaceCard({
+  place,
+  distanceM,
+  note,
+}: PlaceCardProps): ReactNode {
+  // Subscribes to language changes, which the describe and format functions follow.
+  useTranslation();
+
+  return (
+    <ListCard
+      picture={<CategoryTile category={place.category} mediaId={place.thumbnailMediaId} />}
+      title={place.title}
+      subtitle={joinFacts(describePlaceKind(place), note ?? describeDogsInside(place))}
+      trailingText={distanceM === undefined ? undefined : formatDistance(distanceM)}
+      onPress={() => openPlace(place.id)}
+    >
+      <StatusBadge status={place.status} />
+      {place.ratingCount > 0 && <RatingSummary place={place} />}
+    </ListCard>
+  );
+});

@@ -1,0 +1,37 @@
+import type { en } from '../en';
+
+export const map: typeof en.map = {
+  search: 'Lieu ou adresse',
+  addPlace: 'Ajouter un lieu',
+  chip: {
+    offleash_zone: 'Sans laisse',
+    dog_beach: 'Plage',
+    hospitality: 'Cafés et hôtels',
+    water_point: 'Eau',
+    wash_area: 'Lavage',
+    shop: 'Magasin',
+  },
+  feature: {
+    fenced: 'Clôturé',
+    swimmingWater: 'Baignade',
+    dogsInside: 'Admis à l’intérieur',
+  },
+  cluster_one: '{{count}} lieu, zoomer',
+  cluster_other: '{{count}} lieux, zoomer',
+  placesInView_one: '{{count, number}} lieu sur la carte',
+  placesInView_other: '{{count, number}} lieux sur la carte',
+  nothingInView: 'Aucun lieu ici',
+  searching: 'On flaire les environs…',
+  loadFailed: 'Les lieux n’ont pas chargé',
+  zoomHint: 'Zoomez, ou glissez pour la liste',
+  nearestHint: 'Glissez pour voir les plus proches',
+  nearestToYou: 'Les plus proches de vous d’abord',
+  nearestToCenter: 'Les plus proches du centre d’abord',
+  clearFilters: 'Effacer les filtres',
+  emptyTitle: 'Rien ici pour l’instant',
+  emptyMessage: 'Vous connaissez un bon coin pour les chiens ? Ajoutez-le.',
+  emptyFilteredTitle: 'Aucun résultat',
+  emptyFilteredMessage: 'Aucun lieu ici ne correspond à tous vos filtres.',
+  outsideCoverage: 'Kwispel couvre les Pays-Bas et la Belgique.',
+  mapFailed: 'La carte n’a pas pu démarrer. La liste fonctionne.',
+};

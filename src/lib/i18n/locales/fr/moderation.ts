@@ -1,0 +1,3 @@
+import type { en } from '../en';
+
+export const moderation: typeof en.moderation = {};

@@ -1,0 +1,37 @@
+import type { en } from '../en';
+
+export const map: typeof en.map = {
+  search: 'Zoek een plek of adres',
+  addPlace: 'Plek toevoegen',
+  chip: {
+    offleash_zone: 'Losloop',
+    dog_beach: 'Strand',
+    hospitality: 'Horeca',
+    water_point: 'Water',
+    wash_area: 'Wassen',
+    shop: 'Winkel',
+  },
+  feature: {
+    fenced: 'Omheind',
+    swimmingWater: 'Zwemwater',
+    dogsInside: 'Hond mag binnen',
+  },
+  cluster_one: '{{count}} plek, zoom in',
+  cluster_other: '{{count}} plekken, zoom in',
+  placesInView_one: '{{count, number}} plek in beeld',
+  placesInView_other: '{{count, number}} plekken in beeld',
+  nothingInView: 'Geen plekken in beeld',
+  searching: 'Even snuffelen…',
+  loadFailed: 'Plekken laden is niet gelukt',
+  zoomHint: 'Zoom in, of veeg omhoog voor de lijst',
+  nearestHint: 'Veeg omhoog voor de dichtstbijzijnde',
+  nearestToYou: 'Dichtst bij jou eerst',
+  nearestToCenter: 'Dichtst bij het midden van de kaart eerst',
+  clearFilters: 'Filters wissen',
+  emptyTitle: 'Hier is nog niets',
+  emptyMessage: 'Ken je een fijne plek voor honden? Zet hem op de kaart.',
+  emptyFilteredTitle: 'Niets gevonden',
+  emptyFilteredMessage: 'Geen plek hier voldoet aan al je filters.',
+  outsideCoverage: 'Kwispel werkt in Nederland en België.',
+  mapFailed: 'De kaart kon niet starten. De lijst werkt wel.',
+};

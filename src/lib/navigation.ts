@@ -1,0 +1,48 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { SignInReason } from '@/lib/auth/sign-in-prompt';
+import type { Camera } from '@/lib/geometry/viewport';
+
+export type TabParamList = {
+  Map: { placeId?: string; camera?: Camera } | undefined;
+  Saved: undefined;
+  Contributions: undefined;
+  Reports: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Search: undefined;
+  PhotoViewer: { placeId: string; photoId: string };
+  AddPlace: undefined;
+  EditPlace: { placeId: string };
+  SignIn: { reason: SignInReason };
+  Report: { targetType: 'place' | 'photo'; targetId: string };
+  BlockedMembers: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}
+
+export const navigationRef = createNavigationContainerRef<RootStackParamList>();
+
+/** Closes the screens that cover the tabs, and shows the map with a place open or a camera set. */
+export function showMap(params: TabParamList['Map'] = {}): void {
+  navigationRef.navigate('Tabs', { screen: 'Map', params }, { pop: true });
+}
+
+export function openPlace(placeId: string): void {
+  showMap({ placeId });
+}

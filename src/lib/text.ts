@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { i18n } from './i18n';
+
+// Control characters other than white space, zero-width spaces, direction overrides, and lone
+// surrogates. The server removes the same ones, so both sides count the same length.
+const INVISIBLE_CHARACTERS =
+  /[\x00-\x08\x0e-\x1f\x7f-\x9f\u200b\u202a-\u202e\u2066-\u2069\ufeff\ud800-\udfff]/gu;
+
+export function normalizeText(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').replaceAll('\r\n', '\n').normalize('NFC').trim();
+}
+
+export function normalizeLine(text: string): string {
+  return normalizeText(text).replace(/\s+/g, ' ');
+}
+
+/** Counts code points, as the server does: `'🐕'.length` is 2. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+export interface TextRule {
+  minLength: number;
+  maxLength: number;
+  isMultiline?: boolean;
+}
+
+export function normalizeForRule(text: string, rule: TextRule): string {
+  return rule.isMultiline ? normalizeText(text) : normalizeLine(text);
+}
+
+/** A form field's schema. Its messages are built on validation, so they follow the language. */
+export function createTextSchema(rule: TextRule): z.ZodType<string, string> {
+  return z
+    .string()
+    .transform((text) => normalizeForRule(text, rule))
+    .refine((text) => countCharacters(text) >= rule.minLength, {
+      error: () => i18n.t('common.textTooShort', { count: rule.minLength }),
+    })
+    .refine((text) => countCharacters(text) <= rule.maxLength, {
+      error: () => i18n.t('common.textTooLong', { count: rule.maxLength }),
+    });
+}

@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+
+import { playErrorHaptic, playSuccessHaptic } from './haptics';
+import { i18n } from './i18n';
+import { describeError } from './i18n/describe-error';
+
+export interface Toast {
+  message: string;
+  tone: 'info' | 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+export const toastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string, action?: Toast['action']): void {
+  toastStore.setState({ toast: { message, tone: 'info', action } });
+}
+
+export function showSuccessToast(message: string): void {
+  playSuccessHaptic();
+  toastStore.setState({ toast: { message, tone: 'success' } });
+}
+
+export function showErrorToast(error: unknown, retry?: () => void): void {
+  playErrorHaptic();
+  const action = retry && { label: i18n.t('common.retry'), onPress: retry };
+  toastStore.setState({ toast: { message: describeError(error), tone: 'error', action } });
+}
+
+export function dismissToast(): void {
+  toastStore.setState({ toast: null });
+}

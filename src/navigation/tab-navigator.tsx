@@ -1,0 +1,54 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, fonts, sizes } from '@/constants/theme';
+import { playSelectionHaptic } from '@/lib/haptics';
+import type { TabParamList } from '@/lib/navigation';
+import { MapScreen } from '@/screens/map-screen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(title: string, Icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ color, focused }) => (
+      <Icon size={26} color={color} strokeWidth={focused ? 2.1 : 1.75} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Portal.Host>
+      <Tab.Navigator
+        screenListeners={{ tabPress: playSelectionHaptic }}
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: colors.primary,
+          tabBarInactiveTintColor: colors.textCaption,
+          tabBarAllowFontScaling: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 11.5, lineHeight: 16 },
+          tabBarStyle: { height: sizes.tabBar + bottom },
+        }}
+      >
+        <Tab.Screen
+          name="Map"
+          component={MapScreen}
+          options={createTabOptions(t('common.tabs.map'), MapIcon)}
+        />
+      </Tab.Navigator>
+    </Portal.Host>
+  );
+}

@@ -1,0 +1,49 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useCallback, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { PlaceMap } from '@/components/map/place-map';
+import { PlaceSheet } from '@/components/places/place-sheet';
+import { MeasuredView } from '@/components/ui/measured-view';
+import { usePositionTracking } from '@/hooks/use-position-tracking';
+import { requireMember } from '@/lib/auth/sign-in-prompt';
+import { navigationRef, type TabParamList } from '@/lib/navigation';
+
+function startAddingPlace(): void {
+  requireMember('addPlace', () => navigationRef.navigate('AddPlace'));
+}
+
+export function MapScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Map'>): ReactNode {
+  const { placeId, camera } = route.params ?? {};
+  const selectPlace = useCallback(
+    (selectedId: string | undefined) => navigation.setParams({ placeId: selectedId }),
+    [navigation],
+  );
+  const closePlace = useCallback(() => selectPlace(undefined), [selectPlace]);
+  usePositionTracking();
+
+  return (
+    <>
+      <MeasuredView>
+        {(size) => (
+          <PlaceMap
+            size={size}
+            selectedPlaceId={placeId}
+            requestedCamera={camera}
+            onSelect={selectPlace}
+            onAddPress={startAddingPlace}
+          />
+        )}
+      </MeasuredView>
+      {/* The portal's host surrounds the tabs, so the sheet covers the tab bar. */}
+      {placeId !== undefined && (
+        <Portal>
+          <PlaceSheet key={placeId} placeId={placeId} onClose={closePlace} />
+        </Portal>
+      )}
+    </>
+  );
+}
