@@ -4,6 +4,8 @@ const expoConfig = require('eslint-config-expo/flat');
 // Each layer may import only the layers after it.
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'lib', 'constants'];
 
+const IMPORT_GROUPS = ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']];
+
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
   from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
@@ -16,7 +18,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
-      'import/order': ['error', { 'newlines-between': 'always' }],
+      'import/order': ['error', { groups: IMPORT_GROUPS, 'newlines-between': 'always' }],
       // tsc checks named and default imports, much faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
