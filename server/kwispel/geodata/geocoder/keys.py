@@ -79,9 +79,9 @@ def list_spellings(words: Sequence[str]) -> list[tuple[str, ...]]:
 def build_unordered_key(words: Sequence[str]) -> str:
     """Return a key that is the same for "rue du canal" and "canal rue".
 
-    The leading "#" keeps it out of prefix searches.
+    The enclosing "#" keeps it out of prefix matches.
     """
-    return "#" + "".join(sorted(word for word in words if word not in PARTICLES))
+    return "#" + "".join(sorted(word for word in words if word not in PARTICLES)) + "#"
 
 
 def build_number_key(house_number: str) -> str:

@@ -127,7 +127,7 @@ def find_toponyms(
         probes = list_one_edit_variants(key)
         is_prefix = is_prefix and len(key) >= MIN_TYPO_PREFIX_LENGTH
     else:
-        probes = keys | {build_unordered_key(each) for each in spellings if len(each) > 1} - {"#"}
+        probes = keys | {build_unordered_key(each) for each in spellings if len(each) > 1}
     parameters = bind_origin(origin) | {
         "probes": " ".join(probes),
         "local_probes": " ".join(keys) if is_prefix and not has_typo else "",

@@ -19,8 +19,7 @@ MAX_NUMBER_WORD_COUNT = 3
 NUMBER_WORD = re.compile(r"[0-9]{1,5}([a-z]{1,4}[0-9]*)?")
 SUFFIX_WORD = re.compile(r"[0-9]{1,4}[a-z]?|[a-z][0-9]*|bis|bs[a-z]?|bus|bte|hs|ii+|rd|zw")
 NAME_JOINED_TO_NUMBER = re.compile(r"(?<=[a-z]{4})(?=[0-9])")
-SPACE_IN_DUTCH_POSTCODE = re.compile(r"(?<=\b[1-9][0-9]{3}) (?=[a-z]{2}\b)")
-POSTCODE_WORD = re.compile(r"[1-9][0-9]{3}([a-z]{2})?")
+POSTCODE_BEFORE_TOWN = re.compile(r"\b[1-9][0-9]{3}( ?[a-z]{2})? (?![a-z]{2}$)(?=[a-z])")
 TRAILING_COUNTRY = re.compile(r" (nederland|(the )?netherlands|pays bas|belgi(e|que|um))$")
 
 Words = tuple[str, ...]
@@ -39,14 +38,9 @@ class Reading:
 def list_word_sequences(query: str) -> list[Words]:
     """Return the query's words, also without a postcode that merely precedes the town."""
     text = TRAILING_COUNTRY.sub("", NAME_JOINED_TO_NUMBER.sub(" ", fold_text(query)))
-    sequences = [tuple(text.split()[:MAX_WORD_COUNT])]
-    for variant in (SPACE_IN_DUTCH_POSTCODE.sub("", text), text):
-        words = variant.split()[:MAX_WORD_COUNT]
-        indexes = [index for index, word in enumerate(words[:-1]) if POSTCODE_WORD.fullmatch(word)]
-        if indexes and words[indexes[-1] + 1].isalpha():
-            sequences.insert(0, (*words[: indexes[-1]], *words[indexes[-1] + 1 :]))
-            break
-    return sequences
+    words = tuple(text.split()[:MAX_WORD_COUNT])
+    words_without_postcode = tuple(POSTCODE_BEFORE_TOWN.sub("", text).split()[:MAX_WORD_COUNT])
+    return [words_without_postcode, words]
 
 
 def extract_house_numbers(words: Words) -> Iterator[tuple[Words, str | None]]:

@@ -21,7 +21,7 @@ DUPLICATE_RADIUS_KM = 0.5
 MAX_SCORE_GAP = 8
 
 EXACT_NUMBER_SCORE = 4
-OTHER_SUFFIX_SCORE = 2
+OTHER_SUFFIX_SCORE = 1
 UNKNOWN_NUMBER_SCORE = -2
 NAMED_TOWN_SCORE = 1.5
 AREA_SCORE_FACTOR = 0.2
@@ -156,9 +156,11 @@ def select_best(candidates: list[Candidate]) -> list[Candidate]:
 
 
 def build_result(candidate: Candidate) -> GeocodeResult:
+    # "Station Venlo" tells nothing that the name Venlo and its kind do not.
+    is_redundant = candidate.name in (candidate.alternate_name or "")
     return GeocodeResult(
         name=candidate.name,
-        matched_name=candidate.alternate_name,
+        matched_name=None if is_redundant else candidate.alternate_name,
         kind=candidate.kind,
         parent=candidate.parent,
         country=candidate.country,

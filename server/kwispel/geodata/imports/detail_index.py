@@ -28,7 +28,7 @@ IMPORTANCE_BY_KIND = {
     GeocodeKind.LOCALITY: 2.3,
     GeocodeKind.PARK: 2.2,
     GeocodeKind.STREET: 1.5,
-    GeocodeKind.POSTCODE: 1.5,
+    GeocodeKind.POSTCODE: 5.0,
 }
 
 CREATE_NAME_CELLS = text(f"""

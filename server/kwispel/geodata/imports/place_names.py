@@ -21,8 +21,8 @@ NAMESAKE_RADIUS_KM = {
     GeocodeKind.DISTRICT: 6,
     GeocodeKind.STATION: 6,
 }
-# The statistics office numbers its districts: "Wijk 03 Overvecht".
-DISTRICT_NUMBER = re.compile(r"^Wijk \d+:? *")
+# What the statistics office adds to a name: "Wijk 03 Overvecht", "Bergen (NH.)".
+ADMINISTRATIVE_AFFIX = re.compile(r"^Wijk \d+:? *| \(\w+\.\)$")
 PARENT_NAMES = {
     "'s-Gravenhage": "Den Haag",
     "Brussels Hoofdstedelijk Gewest": "Brussel",
@@ -57,8 +57,10 @@ class PlaceName:
                 return size
             case GeocodeKind.MUNICIPALITY:
                 return size - 1
+            case GeocodeKind.STATION if self.is_namesake:
+                return 1
             case GeocodeKind.STATION:
-                return 1 if self.is_namesake else 3
+                return 4 if "Centra" in self.name else 3
             case _:
                 return size - 1.5
 
@@ -66,12 +68,12 @@ class PlaceName:
 def parse_row(row: dict[str, str]) -> PlaceName:
     return PlaceName(
         kind=GeocodeKind(row["kind"]),
-        name=DISTRICT_NUMBER.sub("", row["name"]),
+        name=ADMINISTRATIVE_AFFIX.sub("", row["name"]),
         # "Brussel (Elsene)" would make every commune a match for "brussel".
         alternate_names=[
             name for name in row["alternate_names"].split("|") if name and "(" not in name
         ],
-        parent=PARENT_NAMES.get(row["parent"], row["parent"]),
+        parent=PARENT_NAMES.get(row["parent"], ADMINISTRATIVE_AFFIX.sub("", row["parent"])),
         country=Country(row["country"]),
         population=max(int(row["population"] or 0), MIN_POPULATION),
         lon=float(row["lon"]),

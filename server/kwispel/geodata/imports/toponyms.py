@@ -60,6 +60,8 @@ def list_own_keys(name: str) -> Iterator[tuple[str, float]]:
 
 def build_keys(toponym: NewToponym) -> dict[str, tuple[str | None, float]]:
     """Map each key to the alternate name that it comes from, if any, and its weight."""
+    if toponym.kind == GeocodeKind.POSTCODE:
+        return {fold_text(toponym.name).replace(" ", ""): (None, toponym.importance)}
     candidates: list[tuple[float, str, str | None]] = [
         (penalty, key, None) for key, penalty in list_own_keys(toponym.name)
     ]

@@ -9,7 +9,7 @@ from functools import cache, lru_cache
 from typing import NamedTuple
 
 import shapely
-from PIL import Image, ImageDraw, ImageFont
+from PIL import Image, ImageDraw, ImageFilter, ImageFont
 from sqlalchemy import text
 
 from kwispel.extensions import db
@@ -20,6 +20,7 @@ from kwispel.geodata.tiles.style import LABEL_HALO, LABEL_STYLES
 
 IMAGE_SCALE = 2
 HALO_WIDTH_PIXELS = 3
+HALO_OPACITY_BY_BLUR = [min(value * 12, 230) for value in range(256)]
 # No label reaches further from its anchor, padding included. Longer text is not drawn.
 MAX_REACH_POINTS = 96
 # Accents, descenders and the halo extend past a label's box.
@@ -116,29 +117,26 @@ def select_labels(candidates: list[Label]) -> list[Label]:
     ]
 
 
-@lru_cache(maxsize=512)
-def render_text(kind: LabelKind, label_text: str) -> Image.Image:
+@lru_cache(maxsize=1024)
+def render_masks(kind: LabelKind, label_text: str) -> tuple[Image.Image, Image.Image]:
+    """Return the masks of the halo and of the text. Blurring is quicker than FreeType's stroker."""
     font = load_font(kind)
     half_width = math.ceil(font.getlength(label_text) / 2) + HALO_WIDTH_PIXELS + 1
     half_height = math.ceil(font.size * 0.7) + HALO_WIDTH_PIXELS
-    image = Image.new("RGBA", (2 * half_width, 2 * half_height), LABEL_HALO + "00")
-    ImageDraw.Draw(image).text(
-        (half_width, half_height),
-        label_text,
-        LABEL_STYLES[kind].color,
-        font,
-        anchor="mm",
-        stroke_width=HALO_WIDTH_PIXELS,
-        stroke_fill=LABEL_HALO + "D9",
-    )
-    return image
+    text_mask = Image.new("L", (2 * half_width, 2 * half_height))
+    ImageDraw.Draw(text_mask).text((half_width, half_height), label_text, 255, font, anchor="mm")
+    blurred_mask = text_mask.filter(ImageFilter.GaussianBlur(HALO_WIDTH_PIXELS / 2))
+    return blurred_mask.point(HALO_OPACITY_BY_BLUR), text_mask
 
 
 def draw_labels(image: Image.Image, candidates: list[Label]) -> None:
     for label in select_labels(candidates):
-        sprite = render_text(label.kind, label.text).rotate(
-            label.angle_degrees, Image.Resampling.BICUBIC, expand=True
-        )
-        left = int(label.x) * IMAGE_SCALE - sprite.width // 2
-        top = int(label.y) * IMAGE_SCALE - sprite.height // 2
-        image.paste(sprite, (left, top), sprite)
+        halo_mask, text_mask = render_masks(label.kind, label.text)
+        for color, mask, resampling in (
+            (LABEL_HALO, halo_mask, Image.Resampling.NEAREST),
+            (LABEL_STYLES[label.kind].color, text_mask, Image.Resampling.BICUBIC),
+        ):
+            rotated_mask = mask.rotate(label.angle_degrees, resampling, expand=True)
+            left = int(label.x) * IMAGE_SCALE - rotated_mask.width // 2
+            top = int(label.y) * IMAGE_SCALE - rotated_mask.height // 2
+            image.paste(color, (left, top), rotated_mask)

@@ -1,5 +1,6 @@
 """Fetches and draws a tile's lines and polygons."""
 
+import json
 from collections import defaultdict
 
 from PIL import Image, ImageDraw
@@ -14,7 +15,7 @@ CANVAS_SCALE = 4
 CANVAS_SIZE = TILE_SIZE_POINTS * CANVAS_SCALE
 # Half the widest line: a road just outside the tile still reaches into it.
 MARGIN_POINTS = 20
-MIN_WIDTH_FOR_ROUND_JOINTS = 5
+MIN_WIDTH_FOR_ROUND_JOINTS = 8
 
 Path = list[list[int]]
 # A line is one path. A polygon is its outer ring, followed by its holes.
@@ -23,18 +24,26 @@ ShapesByKind = dict[str, list[Shape]]
 
 # Simplifying precedes clipping, so that adjacent tiles cut the same geometry.
 SHAPES_QUERY = text("""
-    SELECT kind, ST_Dimension(part.geom) AS dimension,
-           json_agg(ST_AsGeoJSON(part.geom, 0, 0)::json -> 'coordinates') AS coordinates
-    FROM map_features,
-         ST_Dump(ST_TransScale(
-             ST_ClipByBox2D(
-                 ST_Simplify(geometry, 1 / :pixels_per_metre),
-                 ST_MakeEnvelope(:west, :south, :east, :north, 3857)),
-             :offset_x, :offset_y, :pixels_per_metre, -:pixels_per_metre)) AS part
+    SELECT kind, ST_AsGeoJSON(ST_TransScale(
+        ST_CollectionExtract(ST_Collect(ST_ClipByBox2D(
+            ST_Simplify(geometry, 1 / :pixels_per_metre),
+            ST_MakeEnvelope(:west, :south, :east, :north, 3857)))),
+        :offset_x, :offset_y, :pixels_per_metre, -:pixels_per_metre), 0, 0)
+    FROM map_features
     WHERE geometry && ST_MakeEnvelope(:west, :south, :east, :north, 3857)
-      AND min_zoom <= :zoom AND max_zoom >= :zoom AND NOT ST_IsEmpty(part.geom)
-    GROUP BY kind, dimension
+      AND min_zoom <= :zoom AND max_zoom >= :zoom
+    GROUP BY kind
 """)
+
+
+def parse_shapes(geojson: str | None) -> list[Shape]:
+    match json.loads(geojson or "null"):
+        case {"type": "MultiPolygon", "coordinates": polygons}:
+            return [polygon for polygon in polygons if polygon]
+        case {"type": "MultiLineString", "coordinates": lines}:
+            return [[line] for line in lines if line]
+        case _:
+            return []
 
 
 def fetch_shapes(tile: Tile) -> ShapesByKind:
@@ -46,10 +55,8 @@ def fetch_shapes(tile: Tile) -> ShapesByKind:
         "offset_y": -envelope["north"],
         "pixels_per_metre": CANVAS_SCALE / tile.metres_per_point,
     }
-    shapes: ShapesByKind = defaultdict(list)
-    for kind, dimension, coordinates in db.session.execute(SHAPES_QUERY, parameters):
-        shapes[kind] += coordinates if dimension == 2 else [[path] for path in coordinates]
-    return shapes
+    rows = db.session.execute(SHAPES_QUERY, parameters)
+    return defaultdict(list, {kind: parse_shapes(geojson) for kind, geojson in rows})
 
 
 def stroke_shapes(canvas: Image.Image, shapes: list[Shape], color: str, width: float) -> None:

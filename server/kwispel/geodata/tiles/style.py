@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from kwispel.geodata.models import FeatureKind, LabelKind
 
 # Part of the tile version: increase it with any change to the rendering, to bypass every cache.
-STYLE_VERSION = 1
+STYLE_VERSION = 2
 
 WATER = "#B9DCEB"
 LAND = "#F4F4E4"
@@ -26,7 +26,7 @@ CASING_WIDTH_POINTS = 0.75
 class Layer:
     kind: FeatureKind
     color: str
-    # Line widths in points by zoom. A layer without them holds polygons.
+    # Line widths in points by zoom. A layer without them fills polygons.
     widths: dict[int, float] | None = None
     casing_color: str | None = None
     casing_min_zoom: int = 14
@@ -67,6 +67,7 @@ GROUND_LAYERS = [
     Layer(FeatureKind.STREAM, WATER, {14: 0.6, 18: 3}),
     Layer(FeatureKind.CANAL, WATER, {12: 1.2, 15: 3.5, 18: 12}),
     Layer(FeatureKind.BUILDING, "#E2D8C8"),
+    Layer(FeatureKind.BUILDING, "#D6CAB7", {17: 0.5}, min_zoom=17),
 ]
 ROAD_LAYERS = [
     Layer(FeatureKind.PATH, ROAD, {14: 0.6, 16: 1.5, 19: 5}, ROAD_CASING, casing_min_zoom=17),

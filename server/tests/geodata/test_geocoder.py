@@ -1,0 +1,171 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from kwispel.geodata.geocoder.keys import list_one_edit_variants
+from tests.geodata.extracts import BRUSSELS, UTRECHT
+from tests.support.users import create_client
+
+pytestmark = pytest.mark.usefixtures("map_data")
+
+
+def geocode(query, near=None):
+    position = {"lon": near[0], "lat": near[1]} if near else {}
+    return create_client().get("/geocode", query_string={"q": query, **position}).json["results"]
+
+
+def list_names(query, near=None):
+    return [result["name"] for result in geocode(query, near)]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("liege", "Liège"),
+        ("Luik", "Liège"),
+        ("Elsene", "Ixelles"),
+        ("den bosch", "'s-Hertogenbosch"),
+        ("’s hertogenbosch", "'s-Hertogenbosch"),
+        ("Ĳmuiden", "IJmuiden"),
+        ("utrehct", "Utrecht"),
+        ("amst", "Amsterdam"),
+        ("amstred", "Amsterdam"),
+        ("st niklaas", "Sint-Niklaas"),
+        ("centraal utrecht", "Utrecht Centraal"),
+        ("overvecht", "Overvecht"),
+        ("Gent, België", "Gent"),
+    ],
+)
+def test_bundled_name_comes_first(query, expected):
+    assert list_names(query)[0] == expected
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("oudegr", "Oudegracht"),
+        ("reigerstraat", "Burgemeester Reigerstraat"),
+        ("Burg. Reigerstr.", "Burgemeester Reigerstraat"),
+        ("St. Jacobsstraat", "Sint Jacobsstraat"),
+        ("eerste daalsedijk", "1e Daalsedijk"),
+        ("1e daalsedijk", "1e Daalsedijk"),
+        ("plein 1944", "Plein 1944"),
+        ("bd anspach", "Boulevard Anspach - Anspachlaan"),
+        ("anspach boulevard", "Boulevard Anspach - Anspachlaan"),
+        ("wilhelminapark", "Wilhelminapark"),
+        ("kleindorp", "Kleindorp"),
+        ("3511 AB Utrecht", "3511 AB"),
+    ],
+)
+def test_imported_name_comes_first(query, expected):
+    assert list_names(query)[0] == expected
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("Oudegracht 99", "99"),
+        ("oudegracht99", "99"),
+        ("Oudegracht 99a", "99A"),
+        ("Oudegracht 99-A Utrecht", "99A"),
+        ("Oudegracht 9-2", "9-2"),
+        ("Oudegracht 92", "92"),
+        ("Oudegracht 43 bs", "43-BS"),
+        ("Oudegracht 16", "16"),
+        ("Oudegracht 7", "7B"),
+        ("3511AB 99", "99"),
+        ("Utrecht, Oudegracht 99", "99"),
+        ("Oudegracht 99, 3511 AB Utrecht", "99"),
+        ("Oudegracht 99 utr", "99"),
+        ("Oudegrahct 99 Utrecht", "99"),
+        ("Oudegracht 99 Utrehct", "99"),
+    ],
+)
+def test_address_comes_first(query, expected):
+    assert list_names(query)[0] == f"Oudegracht {expected}"
+
+
+@pytest.mark.parametrize(
+    ("query", "other_query"), [("3511 AB", "3511ab"), ("Oudegracht 99", "99 oudegracht utrecht")]
+)
+def test_equivalent_queries_have_the_same_results(query, other_query):
+    assert geocode(query) == geocode(other_query) != []
+
+
+def test_address_has_its_position_postcode_and_town():
+    assert geocode("Oudegracht 99")[0] == {
+        "name": "Oudegracht 99",
+        "matchedName": None,
+        "kind": "address",
+        "parent": "3511 AB Utrecht",
+        "country": "NL",
+        "lon": 5.12,
+        "lat": 52.09009,
+    }
+
+
+def test_unknown_house_number_gives_the_street():
+    assert list_names("Oudegracht 500") == ["Oudegracht"]
+
+
+@pytest.mark.parametrize("query", ["Vaartstraat", "Rue du Canal", "rue canal bruxelles"])
+def test_brussels_street_is_one_result_in_either_language(query):
+    assert list_names(query) == ["Rue du Canal - Vaartstraat"]
+
+
+def test_house_gets_its_street_from_a_relation():
+    assert list_names("vaartstraat 27") == ["Rue du Canal - Vaartstraat 27"]
+
+
+def test_result_tells_which_alternate_name_matched():
+    assert geocode("luik")[0]["matchedName"] == "Luik"
+
+
+def test_town_is_listed_once_and_before_its_station():
+    near_station = (5.7057, 50.8498)
+
+    results = geocode("maastricht", near_station)
+
+    assert [each["kind"] for each in results if each["name"] == "Maastricht"] == [
+        "locality",
+        "station",
+    ]
+
+
+def test_larger_namesake_comes_first():
+    assert geocode("hasselt")[0]["country"] == "BE"
+
+
+@pytest.mark.parametrize(("near", "expected"), [(UTRECHT, "NL"), (BRUSSELS, "BE")])
+def test_nearer_namesake_comes_first(near, expected):
+    assert geocode("kerkstraat", near)[0]["country"] == expected
+
+
+def test_named_town_outweighs_the_position():
+    assert [each["parent"] for each in geocode("kerkstraat utrecht", BRUSSELS)] == ["Utrecht"]
+
+
+def test_at_most_eight_results():
+    assert len(geocode("s")) == 8
+
+
+@pytest.mark.parametrize("query", ["%", "_", "🐕", "#", "\\", "qqqqxxxx"])
+def test_text_that_names_nothing_has_no_results(query):
+    assert geocode(query) == []
+
+
+@pytest.mark.parametrize("query", ["\x00", " ", "a" * 101])
+def test_empty_or_overlong_query_is_refused(guest_client, query):
+    assert guest_client.get("/geocode", query_string={"q": query}).status_code == 422
+
+
+@settings(max_examples=40)
+@given(st.sampled_from(sorted(list_one_edit_variants("reigerstraat"))))
+def test_any_one_typo_is_forgiven(query):
+    assert "Burgemeester Reigerstraat" in list_names(query)[:3]
+
+
+@settings(max_examples=60)
+@given(st.text(max_size=100) | st.text("ab 19-", max_size=100))
+def test_no_query_is_a_server_error(query):
+    assert create_client().get("/geocode", query_string={"q": query}).status_code in (200, 422)
