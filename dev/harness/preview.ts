@@ -19,11 +19,13 @@ export interface Preview {
 /** Exports the browser preview and serves it, unless PREVIEW_URL names a running one. */
 export async function startPreview(): Promise<Preview> {
   if (process.env.PREVIEW_URL) {
-    return { url: process.env.PREVIEW_URL, stop: () => undefined };
+    return { url: new URL(process.env.PREVIEW_URL).origin, stop: () => undefined };
   }
   await exportProject('dev/preview', EXPORT_DIRECTORY, ['--platform=web']);
 
-  const app = new Hono().use(serveStatic({ root: EXPORT_DIRECTORY }));
+  const app = new Hono()
+    .use(serveStatic({ root: EXPORT_DIRECTORY }))
+    .use(serveStatic({ root: EXPORT_DIRECTORY, path: 'index.html' }));
   const port = await findFreePort();
   const server = serve({ fetch: app.fetch, hostname: LOOPBACK_ADDRESS, port });
   await once(server, 'listening');

@@ -1,0 +1,3 @@
+export default function tearDownPreview(): void {
+  globalThis.preview.stop();
+}
