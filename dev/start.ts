@@ -17,6 +17,15 @@ import {
 import users from './server/data/users.json';
 
 const DEFAULT_API_PORT = 8000;
+const MIN_NODE_VERSION = '20.19';
+
+function checkNodeVersion(): void {
+  if (process.versions.node.localeCompare(MIN_NODE_VERSION, 'en', { numeric: true }) < 0) {
+    throw new SetupError(
+      `Node ${process.version} is too old: install ${MIN_NODE_VERSION} or later.`,
+    );
+  }
+}
 
 async function resolvePort(variableName: string, defaultPort: number): Promise<number> {
   const port = Number(process.env[variableName] || defaultPort);
@@ -87,6 +96,7 @@ Test logins, all with the password ${users.password}
 }
 
 runScript(async () => {
+  checkNodeVersion();
   const python = findPython();
   const ports = await resolvePorts();
   const host = findNetworkHost();

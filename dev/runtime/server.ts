@@ -22,6 +22,14 @@ export function findPython(): string {
   return python;
 }
 
+function getDatabaseUrl(): string {
+  const databaseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  if (!/^postgresql:\/\/[^/]*\/[^/?]+/.test(databaseUrl)) {
+    throw new SetupError('DATABASE_URL must look like postgresql://user:password@host/database.');
+  }
+  return databaseUrl;
+}
+
 export function buildServerEnvironment(
   publicHost: string,
   apiPort: number,
@@ -30,7 +38,7 @@ export function buildServerEnvironment(
   return {
     ...process.env,
     PYTHONPATH: PROJECT_DIRECTORY,
-    DATABASE_URL: process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
+    DATABASE_URL: getDatabaseUrl(),
     SECRET_KEY: 'a secret key for development and tests only',
     PUBLIC_URL: `http://${publicHost}:${apiPort}`,
     LOOPBACK_URL: `http://${LOOPBACK_ADDRESS}:${apiPort}`,

@@ -35,11 +35,10 @@ def seed_database(has_demo_places: bool) -> None:
 @click.command()
 @click.option("--demo-places/--no-demo-places", "has_demo_places", default=True)
 def prepare_database(has_demo_places: bool) -> None:
-    database_name = get_database_url().database
-    if not database_name:
-        raise click.ClickException("DATABASE_URL names no database.")
+    database_name = str(get_database_url().database)
     with connect_to_server() as connection:
         if not has_database(connection, database_name):
+            click.echo(f"Creating and filling the database {database_name}...")
             create_database(connection, database_name)
 
     with create_app().app_context():
