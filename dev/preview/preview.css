@@ -13,6 +13,15 @@ textarea {
   background: #f4f4e4;
   outline: none;
 }
+.preview-map .leaflet-marker-icon svg {
+  z-index: auto;
+}
+/* At a fractional zoom, tiles of exactly 256 px leave hairlines between them. */
+.preview-map.leaflet-container img.leaflet-tile {
+  width: 256.5px !important;
+  height: 256.5px !important;
+  mix-blend-mode: normal;
+}
 .preview-map .leaflet-interactive:focus:not(:focus-visible) {
   outline: none;
 }

@@ -68,7 +68,7 @@ export async function locateDevice(
   deniedMessage: string = i18n.t('common.location.deniedMessage'),
 ): Promise<DevicePosition | null> {
   if ((await requestLocationPermission()) !== 'granted') {
-    await offerLocationSettings(i18n.t('common.location.deniedTitle'), deniedMessage);
+    void offerLocationSettings(i18n.t('common.location.deniedTitle'), deniedMessage);
     return null;
   }
   try {

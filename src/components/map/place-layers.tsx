@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import type { ViewportPlaces } from '@/hooks/use-viewport-places';
 import type { PlaceSummary } from '@/lib/api/types';
 import type { Camera } from '@/lib/geometry/viewport';
-import { buildClusterIndex, getMapItems } from '@/lib/map/clustering';
+import { buildClusterIndex, getClusterRadius, getMapItems } from '@/lib/map/clustering';
 
 import { ClusterMarker } from './cluster-marker';
 import { PlaceMarker } from './place-marker';
@@ -31,7 +31,11 @@ export function PlaceLayers({
   onPlacePress,
   onClusterPress,
 }: PlaceLayersProps): ReactNode {
-  const index = useMemo(() => buildClusterIndex(places, clusters), [places, clusters]);
+  const radius = getClusterRadius(zoom);
+  const index = useMemo(
+    () => buildClusterIndex(places, clusters, radius),
+    [places, clusters, radius],
+  );
   const items = useMemo(() => getMapItems(index, bounds, zoom), [index, bounds, zoom]);
 
   const unclusteredPlaces = selectedPlace ? [...waitingPlaces, selectedPlace] : waitingPlaces;

@@ -9,10 +9,13 @@ import { offsetPosition, TILE_SIZE } from '@/lib/geometry/viewport';
 
 export const MAX_MARKER_COUNT = 150;
 
-const PLACE_RADIUS = 40;
-const SERVER_CLUSTER_RADIUS = 52;
+const PIN_RADIUS = 40;
+const OVERVIEW_RADIUS = 56;
+const MAX_OVERVIEW_ZOOM = 9;
 /** From this zoom on, places that still overlap are spread out, so that each can be pressed. */
 const SPREAD_ZOOM = MAX_ZOOM - 1;
+// A native map that is sent to zoom 15 can come to rest at 14.9.
+const ZOOM_TOLERANCE = 0.2;
 const MAX_SPREAD_COUNT = 12;
 const SERVER_CLUSTER_ZOOM_STEP = 2;
 
@@ -34,9 +37,18 @@ export interface MapItems {
 type Properties = { count: number; place?: PlaceSummary };
 export type ClusterIndex = Supercluster<Properties, Properties>;
 
-export function buildClusterIndex(places: PlaceSummary[], clusters: PlaceCluster[]): ClusterIndex {
+/** Markers closer than this many points merge. An overview keeps more of the map free. */
+export function getClusterRadius(zoom: number): number {
+  return zoom < MAX_OVERVIEW_ZOOM ? OVERVIEW_RADIUS : PIN_RADIUS;
+}
+
+export function buildClusterIndex(
+  places: PlaceSummary[],
+  clusters: PlaceCluster[],
+  radius: number,
+): ClusterIndex {
   const index: ClusterIndex = new Supercluster({
-    radius: clusters.length > 0 ? SERVER_CLUSTER_RADIUS : PLACE_RADIUS,
+    radius,
     extent: TILE_SIZE,
     maxZoom: MAX_ZOOM,
     map: ({ count }) => ({ count }),
@@ -51,7 +63,7 @@ export function buildClusterIndex(places: PlaceSummary[], clusters: PlaceCluster
 }
 
 function spreadOnCircle(places: PlaceSummary[], center: Position, zoom: number): PinItem[] {
-  const radius = Math.max(PLACE_RADIUS * 0.6, (places.length * PLACE_RADIUS) / (2 * Math.PI));
+  const radius = Math.max(PIN_RADIUS * 0.6, (places.length * PIN_RADIUS) / (2 * Math.PI));
   return places.map((place, index) => {
     const angle = (2 * Math.PI * index) / places.length;
     const [right, down] = [radius * Math.cos(angle), radius * Math.sin(angle)];
@@ -84,7 +96,7 @@ function collectItems(index: ClusterIndex, bounds: Bounds, zoom: number): MapIte
 
 /** The markers for `bounds`. They are clustered more coarsely while there are too many to mount. */
 export function getMapItems(index: ClusterIndex, bounds: Bounds, zoom: number): MapItems {
-  const items = collectItems(index, bounds, Math.round(zoom));
+  const items = collectItems(index, bounds, Math.floor(zoom + ZOOM_TOLERANCE));
   const markerCount = items.pins.length + items.clusters.length;
   return markerCount < MAX_MARKER_COUNT ? items : getMapItems(index, bounds, zoom - 1);
 }

@@ -1,6 +1,11 @@
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import NativeMapView, { UrlTile, type MapPressEvent, type Region } from 'react-native-maps';
+import NativeMapView, {
+  UrlTile,
+  type MapPressEvent,
+  type MapViewProps as NativeMapViewProps,
+  type Region,
+} from 'react-native-maps';
 
 import { MAX_ZOOM, MIN_ZOOM } from '@/constants/map';
 import { colors } from '@/constants/theme';
@@ -17,6 +22,12 @@ const TILE_PIXEL_SIZE = 512;
 const TILE_MAX_AGE_SECONDS = 24 * 60 * 60;
 // A press on an overlay also reaches the map, just before or after the overlay's own event.
 const OVERLAY_PRESS_WINDOW_MS = 100;
+
+const ZOOM_LIMITS = Platform.select<NativeMapViewProps>({
+  // Apple Maps limits the camera's distance, in metres, instead of the zoom.
+  ios: { cameraZoomRange: { minCenterCoordinateDistance: 200, maxCenterCoordinateDistance: 4e6 } },
+  default: { minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM },
+});
 
 /** The region is flat, so that its width alone decides the zoom. */
 function toRegion({ center, zoom }: Camera, width: number): Region {
@@ -95,8 +106,7 @@ export function MapView({
         initialRegion={toRegion(initialCamera, size.width)}
         mapPadding={{ top: 0, left: 0, right: 0, bottom: bottomInset }}
         mapType={showsOwnTiles && Platform.OS === 'android' ? 'none' : 'standard'}
-        minZoomLevel={MIN_ZOOM}
-        maxZoomLevel={MAX_ZOOM}
+        {...ZOOM_LIMITS}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
