@@ -13,6 +13,7 @@ import type {
 } from '@/lib/api/types';
 
 import { PROJECT_DIRECTORY } from '../runtime/project';
+
 import { grantSession, insertUser } from './accounts';
 import { requireRow } from './errors';
 import { buildSquare, offsetPosition } from './geometry';
@@ -26,8 +27,8 @@ import { createStore, getCurrentTime, type Hiding, type Store } from './store';
 export const DEFAULT_POSITION = { lat: 50.8492, lon: 5.6885 };
 export const DEFAULT_PASSWORD = 'correct horse';
 
-// Further apart than the duplicate check reaches, and than pins cluster at street zoom.
-const PLACE_SPACING_M = 100;
+// Further apart than the duplicate check reaches, and than pins cluster at the zoom of a first start.
+const PLACE_SPACING_M = 200;
 const ZONE_SIDE_M = 80;
 
 interface Reference {

@@ -2,6 +2,7 @@
 import { parseArgs } from 'node:util';
 
 import { runScript } from '../runtime/project';
+
 import { createFakeApi } from './index';
 import { categorySchema } from './place-content';
 import { createTestLogins, serveFakeApi } from './serve';

@@ -14,6 +14,7 @@ import type { Profile } from '@/lib/api/types';
 import type { Server } from '../harness/server';
 import { LOOPBACK_ADDRESS } from '../runtime/ports';
 import users from '../server/data/users.json';
+
 import type { FakeApi, Fault } from './index';
 import type { Mail } from './store';
 

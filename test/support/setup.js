@@ -1,4 +1,4 @@
-/* global jest, afterEach */
+/* global jest, beforeEach */
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -10,11 +10,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('socket.io-client', () => require('./socket-client'));
 jest.mock('zustand', () => require('./resettable-zustand'));
 
 require('react-native-reanimated').setUpTests();
 
-afterEach(async () => {
+beforeEach(async () => {
   require('./resettable-zustand').resetStores();
   await require('@react-native-async-storage/async-storage').clear();
 });

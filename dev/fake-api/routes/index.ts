@@ -4,6 +4,7 @@ import { ApiError } from '@/lib/api/errors';
 
 import { createError, toErrorResponse } from '../errors';
 import type { Store } from '../store';
+
 import { addAuthRoutes } from './auth';
 import { addBrowsingRoutes } from './browsing';
 import { addGeodataRoutes } from './geodata';

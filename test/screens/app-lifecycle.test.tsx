@@ -1,0 +1,91 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { navigationRef } from '@/lib/navigation';
+
+import {
+  fakeApi,
+  openUrl,
+  renderApp,
+  restartApp,
+  returnToForeground,
+  setOnline,
+} from '../support/render-app';
+
+const findMarker = (title: string) => screen.findByLabelText(new RegExp(`^${title},`));
+const getOpenPlaceId = () => navigationRef.getCurrentRoute()?.params?.placeId;
+
+async function renderMapWithPlace(options = {}) {
+  fakeApi.createPlace({ title: 'First tap' });
+  await renderApp(options);
+  await findMarker('First tap');
+}
+
+it("starts in the device's language", async () => {
+  await renderApp({ language: 'nl' });
+
+  expect(screen.getByRole('checkbox', { name: 'Strand' })).toBeOnTheScreen();
+});
+
+it('opens the place of the link that starts it', async () => {
+  const place = fakeApi.createPlace();
+
+  await renderApp({ initialUrl: `kwispel://p/${place.id}` });
+
+  expect(getOpenPlaceId()).toBe(place.id);
+});
+
+it('opens the place of a link that arrives while it runs', async () => {
+  const place = fakeApi.createPlace();
+  await renderApp();
+
+  await openUrl(`kwispel://p/${place.id}`);
+
+  expect(getOpenPlaceId()).toBe(place.id);
+});
+
+it('keeps the session over a restart', async () => {
+  const user = fakeApi.createUser();
+  await renderMapWithPlace({ user });
+  const requestCount = fakeApi.listRequests('GET /places').length;
+
+  await restartApp();
+
+  await waitFor(() =>
+    expect(fakeApi.listRequests('GET /places')[requestCount].userId).toBe(user.id),
+  );
+});
+
+it('shows the places seen before a restart while offline', async () => {
+  await renderMapWithPlace();
+
+  await restartApp({ isOnline: false });
+
+  expect(await findMarker('First tap')).toBeOnTheScreen();
+});
+
+it('shows a place that another device adds', async () => {
+  await renderMapWithPlace();
+
+  fakeApi.publishPlaceChange(fakeApi.createPlace({ title: 'Second tap' }));
+
+  expect(await findMarker('Second tap')).toBeOnTheScreen();
+});
+
+it('catches up after a lost connection', async () => {
+  await renderMapWithPlace();
+  await setOnline(false);
+  fakeApi.createPlace({ title: 'Second tap' });
+
+  await setOnline(true);
+
+  expect(await findMarker('Second tap')).toBeOnTheScreen();
+});
+
+it('catches up on a return to the foreground', async () => {
+  await renderMapWithPlace();
+  fakeApi.createPlace({ title: 'Second tap' });
+
+  await returnToForeground();
+
+  expect(await findMarker('Second tap')).toBeOnTheScreen();
+});
