@@ -1,18 +1,23 @@
 /** `npm run dev`: prepares the database, then runs the API, the mail catcher and both bundlers. */
-import { spawnSync } from 'node:child_process';
+import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 
-import concurrently from 'concurrently';
-
 import { EXPO_ENVIRONMENT } from './runtime/expo';
 import { isPortFree, LOOPBACK_ADDRESS, waitForUrl } from './runtime/ports';
-import { OUTPUT_DIRECTORY, runScript, SERVER_DIRECTORY, SetupError } from './runtime/project';
+import { superviseProcesses } from './runtime/processes';
+import {
+  getPackageBinary,
+  OUTPUT_DIRECTORY,
+  runScript,
+  SERVER_DIRECTORY,
+  SetupError,
+} from './runtime/project';
 import {
   buildGunicornArguments,
-  buildMailCatcherArguments,
   buildServerEnvironment,
   findPython,
+  startMailCatcher,
 } from './runtime/server';
 import users from './server/data/users.json';
 
@@ -66,8 +71,36 @@ function prepareDatabase(python: string, environment: NodeJS.ProcessEnv): void {
   }
 }
 
-function joinCommand(...words: string[]): string {
-  return words.map((word) => `"${word}"`).join(' ');
+function startApi(python: string, environment: NodeJS.ProcessEnv, port: number): ChildProcess {
+  const options = ['--reload', '--workers=1', ...buildGunicornArguments('0.0.0.0', port)];
+  return spawn(python, ['-m', 'gunicorn', ...options], {
+    cwd: SERVER_DIRECTORY,
+    env: environment,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    // Out of reach of Ctrl-C, on which gevent workers print a stack trace.
+    detached: true,
+  });
+}
+
+function startPreviewBundler(port: number): ChildProcess {
+  return spawn(getPackageBinary('expo'), ['start', 'dev/preview', `--port=${port}`], {
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
+function startPhoneBundler(ports: Ports, host: string): ChildProcess {
+  return spawn(getPackageBinary('expo'), ['start', '--dev-client', `--port=${ports.phone}`], {
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      // A terminal gets Expo's QR code and keyboard commands.
+      EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
+      API_URL: `http://${host}:${ports.api}`,
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    },
+    stdio: 'inherit',
+  });
 }
 
 async function printSummaryWhenReady(ports: Ports, host: string): Promise<void> {
@@ -100,7 +133,6 @@ runScript(async () => {
   const python = findPython();
   const ports = await resolvePorts();
   const host = findNetworkHost();
-  const apiUrl = `http://${host}:${ports.api}`;
   const serverEnvironment = {
     MEDIA_DIRECTORY: join(OUTPUT_DIRECTORY, 'media'),
     TILE_CACHE_DIRECTORY: join(OUTPUT_DIRECTORY, 'tiles'),
@@ -108,38 +140,12 @@ runScript(async () => {
   };
   prepareDatabase(python, serverEnvironment);
 
-  const gunicornArguments = ['--reload', ...buildGunicornArguments('0.0.0.0', ports.api)];
-  const { result } = concurrently(
-    [
-      {
-        name: 'api',
-        command: joinCommand(python, '-m', 'gunicorn', ...gunicornArguments),
-        cwd: SERVER_DIRECTORY,
-        env: serverEnvironment,
-      },
-      {
-        name: 'mail',
-        command: joinCommand('maildev', ...buildMailCatcherArguments(ports.smtp, ports.inbox)),
-      },
-      {
-        name: 'preview',
-        command: `expo start dev/preview --port ${ports.preview}`,
-        env: EXPO_ENVIRONMENT,
-      },
-      {
-        name: 'phone',
-        command: `expo start --dev-client --port ${ports.phone}`,
-        env: { ...EXPO_ENVIRONMENT, API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
-        // It keeps the terminal, for its QR code and its keyboard commands.
-        raw: true,
-      },
-    ],
-    { killOthersOn: ['success', 'failure'], successCondition: 'first', prefixColors: 'auto' },
-  );
+  const exitCode = superviseProcesses([
+    startApi(python, serverEnvironment, ports.api),
+    startMailCatcher(ports.smtp, ports.inbox),
+    startPreviewBundler(ports.preview),
+    startPhoneBundler(ports, host),
+  ]);
   void printSummaryWhenReady(ports, host);
-  // The process that failed has printed its own error.
-  await result.then(
-    () => process.exit(0),
-    () => process.exit(1),
-  );
+  process.exit(await exitCode);
 });

@@ -3,12 +3,12 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { findFreePort, LOOPBACK_ADDRESS, waitForUrl } from '../runtime/ports';
-import { getPackageBinary, SERVER_DIRECTORY, SetupError } from '../runtime/project';
+import { SERVER_DIRECTORY, SetupError } from '../runtime/project';
 import {
   buildGunicornArguments,
-  buildMailCatcherArguments,
   buildServerEnvironment,
   findPython,
+  startMailCatcher,
 } from '../runtime/server';
 
 export interface ServerOptions {
@@ -63,11 +63,7 @@ export async function startServer({ hasDemoPlaces }: ServerOptions = {}): Promis
       stdio: ['pipe', 'inherit', 'inherit'],
     },
   );
-  const mailCatcher = spawn(
-    getPackageBinary('maildev'),
-    buildMailCatcherArguments(smtpPort, inboxPort),
-    { stdio: ['ignore', 'ignore', 'inherit'] },
-  );
+  const mailCatcher = startMailCatcher(smtpPort, inboxPort);
   const exits = [once(api, 'exit'), once(mailCatcher, 'exit')];
 
   async function stop(): Promise<void> {

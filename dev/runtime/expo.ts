@@ -7,6 +7,7 @@ import { getPackageBinary, PROJECT_DIRECTORY } from './project';
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_BONJOUR: '0',
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
 };

@@ -1,8 +1,8 @@
 /** How to run the Python server and the mail catcher, for `npm run dev` and for the harness. */
-import { spawnSync } from 'node:child_process';
+import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 
 import { LOOPBACK_ADDRESS } from './ports';
-import { PROJECT_DIRECTORY, SERVER_DIRECTORY, SetupError } from './project';
+import { getPackageBinary, PROJECT_DIRECTORY, SERVER_DIRECTORY, SetupError } from './project';
 
 const DEFAULT_DATABASE_URL = 'postgresql:///kwispel_dev';
 
@@ -38,6 +38,8 @@ export function buildServerEnvironment(
   return {
     ...process.env,
     PYTHONPATH: PROJECT_DIRECTORY,
+    // Without cached bytecode, importing the server takes three times as long.
+    PYTHONDONTWRITEBYTECODE: '',
     DATABASE_URL: getDatabaseUrl(),
     SECRET_KEY: 'a secret key for development and tests only',
     PUBLIC_URL: `http://${publicHost}:${apiPort}`,
@@ -54,11 +56,12 @@ export function buildGunicornArguments(host: string, port: number): string[] {
     `--bind=${host}:${port}`,
     // Open WebSockets would delay a stop by the default of 30 s.
     '--graceful-timeout=1',
-    '--log-level=warning',
+    '--log-level=error',
     'dev.server.app:create_development_app()',
   ];
 }
 
-export function buildMailCatcherArguments(smtpPort: number, webPort: number): string[] {
-  return [`--ip=${LOOPBACK_ADDRESS}`, `--smtp=${smtpPort}`, `--web=${webPort}`, '--silent'];
+export function startMailCatcher(smtpPort: number, inboxPort: number): ChildProcess {
+  const options = [`--ip=${LOOPBACK_ADDRESS}`, `--smtp=${smtpPort}`, `--web=${inboxPort}`];
+  return spawn(getPackageBinary('maildev'), options, { stdio: ['ignore', 'ignore', 'inherit'] });
 }
