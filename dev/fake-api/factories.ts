@@ -1,7 +1,6 @@
 /** Stores rows directly: no daily limit, duplicate check, coverage check or event applies. */
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import type {
   Photo,
@@ -12,11 +11,10 @@ import type {
   SessionGrant,
 } from '@/lib/api/types';
 
-import { PROJECT_DIRECTORY } from '../runtime/project';
+import { buildSquare, offsetPosition, SAMPLE_PHOTO_PATH } from '../harness/places';
 
 import { grantSession, insertUser } from './accounts';
 import { requireRow } from './errors';
-import { buildSquare, offsetPosition } from './geometry';
 import { buildContent, isZoneCategory } from './place-content';
 import { addConfirmation, buildPhoto, insertPlace, setRating } from './places';
 import { insertReport, toReport } from './reports';
@@ -59,7 +57,7 @@ export interface ReportOptions extends Partial<
 
 /** Returns a JPEG file that both the fake API and the server accept. */
 export function readSamplePhoto(): Uint8Array<ArrayBuffer> {
-  return new Uint8Array(readFileSync(join(PROJECT_DIRECTORY, 'dev/server/data/photos/dune.jpg')));
+  return new Uint8Array(readFileSync(SAMPLE_PHOTO_PATH));
 }
 
 function buildHiding(reason?: Schemas['ReportReason'] | null): Hiding {

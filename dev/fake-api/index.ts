@@ -8,9 +8,9 @@ import { toPlaceDetail } from './responses';
 import { createApp } from './routes';
 import type { Mail, PlaceChange } from './store';
 
+export { buildSquare, offsetPosition } from '../harness/places';
 export { DEFAULT_PASSWORD, DEFAULT_POSITION, readSamplePhoto } from './factories';
 export type { Fault } from './faults';
-export { buildSquare, offsetPosition } from './geometry';
 export { createIdentityToken } from './routes/providers';
 
 export interface RecordedRequest {

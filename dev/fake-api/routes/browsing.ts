@@ -1,9 +1,10 @@
 import type { Context, Hono } from 'hono';
 import { z } from 'zod';
 
-import type { PlaceCluster, PlaceSummary, Position, Schemas } from '@/lib/api/types';
+import type { PlaceCluster, PlaceSummary, Schemas } from '@/lib/api/types';
+import type { Bounds } from '@/lib/geometry/bounds';
+import { isPlaceInBounds, sortByDistance } from '@/lib/places/geometry';
 
-import { listCorners, measureDistanceM } from '../geometry';
 import { getViewer } from '../guards';
 import {
   latitudeSchema,
@@ -44,8 +45,6 @@ const boundsSchema = z
   .transform(([west, south, east, north]) => ({ west, south, east, north }))
   .refine(({ west, south, east, north }) => west <= east && south <= north);
 
-type Bounds = z.infer<typeof boundsSchema>;
-
 function matchesFilters(place: PlaceRow, filters: z.infer<typeof filtersSchema>): boolean {
   return (
     (filters.categories.length === 0 || filters.categories.includes(place.category)) &&
@@ -53,16 +52,6 @@ function matchesFilters(place: PlaceRow, filters: z.infer<typeof filtersSchema>)
     (!filters.fenced || place.isFenced === true) &&
     (!filters.swimmingWater || place.hasSwimmingWater === true) &&
     (!filters.dogsInside || place.dogsInside === true)
-  );
-}
-
-function overlapsBounds(place: PlaceRow, { west, south, east, north }: Bounds): boolean {
-  const corners = listCorners(place);
-  return (
-    corners.some(({ lon }) => lon >= west) &&
-    corners.some(({ lon }) => lon <= east) &&
-    corners.some(({ lat }) => lat >= south) &&
-    corners.some(({ lat }) => lat <= north)
   );
 }
 
@@ -77,11 +66,6 @@ function buildClusters(places: PlaceSummary[], bounds: Bounds): PlaceCluster[] {
   return [...clusterByCell.values()];
 }
 
-function sortByDistance(places: PlaceSummary[], origin: Position): PlaceSummary[] {
-  const measureFromOrigin = (place: PlaceSummary) => measureDistanceM(origin, place.centroid);
-  return places.toSorted((first, second) => measureFromOrigin(first) - measureFromOrigin(second));
-}
-
 export function addBrowsingRoutes(app: Hono, store: Store): void {
   /** Newest first. */
   function listPlaces(context: Context, isMatch: (place: PlaceRow) => boolean): PlaceSummary[] {
@@ -93,10 +77,8 @@ export function addBrowsingRoutes(app: Hono, store: Store): void {
 
   app.get('/places', (context) => {
     const { bbox, ...filters } = parseQuery(context, filtersSchema.extend({ bbox: boundsSchema }));
-    const places = listPlaces(
-      context,
-      (place) => matchesFilters(place, filters) && overlapsBounds(place, bbox),
-    );
+    const matches = listPlaces(context, (place) => matchesFilters(place, filters));
+    const places = matches.filter((place) => isPlaceInBounds(place, bbox));
     const content: Schemas['ViewportContent'] =
       places.length > MAX_VIEWPORT_PLACE_COUNT
         ? { places: [], clusters: buildClusters(places, bbox) }

@@ -18,7 +18,7 @@ import {
   toReport,
 } from '../reports';
 import { getCurrentTime, type ReportRow, type Store, type UserRow } from '../store';
-import { canModerate, requirePlace } from '../visibility';
+import { canModerate } from '../visibility';
 
 const newReportSchema = z.object({
   targetType: z.enum(['place', 'photo']),
@@ -27,12 +27,11 @@ const newReportSchema = z.object({
   note: createMultilineSchema(500).default(''),
 }) satisfies z.ZodType<Schemas['NewReport']>;
 
-function checkReportable(store: Store, report: Schemas['NewReport'], user: UserRow): void {
-  const table = report.targetType === 'place' ? store.places : store.photos;
-  if (!table.has(report.targetId) || getTarget(store, report.targetId).hiding) {
+function checkReportable(store: Store, { targetType, targetId }: Schemas['NewReport']): void {
+  const target = (targetType === 'place' ? store.places : store.photos).get(targetId);
+  if (!target || target.hiding || getPlaceOfTarget(store, targetId).hiding) {
     throw createError('not_found');
   }
-  requirePlace(store, getPlaceOfTarget(store, report.targetId).id, user);
 }
 
 function closeReports(store: Store, reportId: string, state: ReportRow['state']): ReportRow {
@@ -52,7 +51,7 @@ function addReportRoutes(app: Hono, store: Store): void {
   app.post('/reports', async (context) => {
     const user = requireContributor(store, context);
     const fields = await parseBody(context, newReportSchema);
-    checkReportable(store, fields, user);
+    checkReportable(store, fields);
     const ownReport = listOpenReports(store, fields.targetId).find(
       ({ reporterId }) => reporterId === user.id,
     );

@@ -5,7 +5,7 @@ import type { Schemas } from '@/lib/api/types';
 
 import { findCountry } from '../coverage';
 import { createError } from '../errors';
-import { measureGapM, measureReachM } from '../geometry';
+import { measureGapM, measureDistanceToShapeM } from '../geometry';
 import { getViewer, requireContributor } from '../guards';
 import { parseBody, positionSchema } from '../inputs';
 import {
@@ -46,7 +46,7 @@ function checkConfirmation(place: PlaceRow, position: Schemas['DevicePosition'],
   if (accuracyM && accuracyM > MAX_ACCURACY_M) {
     throw createError('location_imprecise', { accuracyM, limitM: MAX_ACCURACY_M });
   }
-  const distanceM = Math.round(measureReachM(place, position));
+  const distanceM = Math.round(measureDistanceToShapeM(place, position));
   if (distanceM > MAX_CONFIRMATION_DISTANCE_M) {
     throw createError('too_far', { distanceM, limitM: MAX_CONFIRMATION_DISTANCE_M });
   }
