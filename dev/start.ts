@@ -94,8 +94,8 @@ function startPhoneBundler(ports: Ports, host: string): ChildProcess {
     env: {
       ...process.env,
       ...EXPO_ENVIRONMENT,
-      // A terminal gets Expo's QR code and keyboard commands.
-      EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
+      // Opt-in, because with its QR code and keyboard commands Expo also downloads a debugger.
+      EXPO_UNSTABLE_HEADLESS: process.argv.includes('--interactive') ? '0' : '1',
       API_URL: `http://${host}:${ports.api}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
     },
