@@ -19,7 +19,7 @@ export type RootStackParamList = {
   AddPlace: undefined;
   EditPlace: { placeId: string };
   SignIn: { reason: SignInReason };
-  Report: { targetType: 'place' | 'photo'; targetId: string };
+  Report: { placeId: string; photoId?: string };
   BlockedMembers: undefined;
 };
 

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import type { RootStackParamList } from '@/lib/navigation';
+import { BlockedMembersScreen } from '@/screens/blocked-members-screen';
+import { ReportScreen } from '@/screens/report-screen';
 
 import { TabNavigator } from './tab-navigator';
 
@@ -12,8 +14,9 @@ export function RootNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-        {/* Tasks that start over the current tab. */}
+        <Stack.Screen name="Report" component={ReportScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

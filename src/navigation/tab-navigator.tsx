@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import Flag from 'lucide-react-native/icons/flag';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +11,11 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, fonts, sizes } from '@/constants/theme';
+import { useProfile } from '@/hooks/use-profile';
 import { playSelectionHaptic } from '@/lib/haptics';
 import type { TabParamList } from '@/lib/navigation';
 import { MapScreen } from '@/screens/map-screen';
+import { ReportsScreen } from '@/screens/reports-screen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -28,6 +31,8 @@ function createTabOptions(title: string, Icon: LucideIcon): BottomTabNavigationO
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const profile = useProfile();
+  const canModerate = profile?.role === 'moderator' && !profile.isSuspended;
 
   return (
     <Portal.Host>
@@ -48,6 +53,13 @@ export function TabNavigator(): ReactNode {
           component={MapScreen}
           options={createTabOptions(t('common.tabs.map'), MapIcon)}
         />
+        {canModerate && (
+          <Tab.Screen
+            name="Reports"
+            component={ReportsScreen}
+            options={createTabOptions(t('common.tabs.reports'), Flag)}
+          />
+        )}
       </Tab.Navigator>
     </Portal.Host>
   );

@@ -16,7 +16,7 @@ const VARIANTS = {
 
 const DISABLED = { fill: colors.inset, border: colors.inset, content: colors.textCaption };
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

@@ -5,10 +5,10 @@ import { queryClient } from '@/lib/api/query-client';
 import type { PlaceDetail } from '@/lib/api/types';
 
 import { removeCachedPlaces } from './place-cache';
-import { cachePlaceDetail, contributionsQuery, getPlaceKey, PLACE_LIST_KEY } from './queries';
+import { cachePlaceDetail, contributionsQuery, getPlaceKey, PLACE_KEY, PLACE_LIST_KEY } from './queries';
 
 /** An answer that is already under way may predate the write, so it is cancelled first. */
-async function restartQueries(filters: QueryFilters): Promise<void> {
+export async function restartQueries(filters: QueryFilters): Promise<void> {
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
 }
@@ -21,6 +21,12 @@ export function refreshPlaceLists(): void {
 /** Call this after a write whose answer is not the place, such as a photo upload. */
 export function refreshPlace(placeId: string): void {
   void restartQueries({ queryKey: getPlaceKey(placeId) });
+  refreshPlaceLists();
+}
+
+/** Call this after a write that can change any place, such as blocking a member. */
+export function refreshAllPlaces(): void {
+  void restartQueries({ queryKey: [PLACE_KEY] });
   refreshPlaceLists();
 }
 

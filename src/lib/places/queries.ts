@@ -12,6 +12,8 @@ import { placeSummarySchema } from './stored-schemas';
 
 /** The first element of the key of every query that lists places. */
 export const PLACE_LIST_KEY = 'placeList';
+/** The first element of the key of every query for one place. */
+export const PLACE_KEY = 'place';
 
 function toFilterParameters({ categories, ...flags }: PlaceFilters) {
   return { ...flags, categories: categories.join(',') || undefined };
@@ -64,7 +66,7 @@ export function cachePlaceDetail(place: PlaceDetail): void {
 }
 
 export function getPlaceKey(placeId: string): [string, string] {
-  return ['place', placeId];
+  return [PLACE_KEY, placeId];
 }
 
 /** Its data is null for a place that was deleted or is hidden from this user. */

@@ -30,6 +30,12 @@ export const common = {
   minutes_other: '{{count}} minutes',
   hours_one: '{{count}} hour',
   hours_other: '{{count}} hours',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   tabs: {
     map: 'Map',
     saved: 'Saved',

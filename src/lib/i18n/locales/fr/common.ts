@@ -32,6 +32,12 @@ export const common: typeof en.common = {
   minutes_other: '{{count}} minutes',
   hours_one: '{{count}} heure',
   hours_other: '{{count}} heures',
+  discard: {
+    title: 'Abandonner vos modifications ?',
+    message: 'Ce que vous avez saisi sera perdu.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer',
+  },
   tabs: {
     map: 'Carte',
     saved: 'Favoris',

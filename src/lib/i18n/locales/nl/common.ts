@@ -32,6 +32,12 @@ export const common: typeof en.common = {
   minutes_other: '{{count}} minuten',
   hours_one: '{{count}} uur',
   hours_other: '{{count}} uur',
+  discard: {
+    title: 'Wijzigingen weggooien?',
+    message: 'Wat je hebt ingevuld gaat verloren.',
+    confirm: 'Weggooien',
+    cancel: 'Verder invullen',
+  },
   tabs: {
     map: 'Kaart',
     saved: 'Bewaard',
