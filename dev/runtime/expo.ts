@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { getPackageBinary, PROJECT_DIRECTORY } from './project';
@@ -20,9 +21,9 @@ export async function exportProject(
 ): Promise<void> {
   await promisify(execFile)(
     getPackageBinary('expo'),
-    ['export', projectRoot, `--output-dir=${outputDirectory}`, ...options],
+    ['export', `--output-dir=${outputDirectory}`, ...options],
     {
-      cwd: PROJECT_DIRECTORY,
+      cwd: join(PROJECT_DIRECTORY, projectRoot),
       env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
     },
   );
