@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import type { PlaceSummary, Position } from '@/lib/api/types';
 import { containsPosition } from '@/lib/geometry/bounds';
+import { roundPosition } from '@/lib/geometry/position';
 import type { Viewport } from '@/lib/geometry/viewport';
 import { filtersStore, matchesFilters } from '@/lib/places/filters';
 import { isPlaceInBounds, sortByDistance } from '@/lib/places/geometry';
@@ -23,11 +24,6 @@ export interface NearbyPlaces {
   isAroundUser: boolean;
   error: Error | null;
   refetch: () => void;
-}
-
-/** About 100 m: a walking user causes few requests, and the server learns no exact position. */
-function roundPosition({ lat, lon }: Position): Position {
-  return { lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) };
 }
 
 /** The places in view. Where those are clustered or there are none, the nearest ones anywhere. */

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { RootStackParamList } from '@/lib/navigation';
 import { BlockedMembersScreen } from '@/screens/blocked-members-screen';
 import { ReportScreen } from '@/screens/report-screen';
+import { SearchScreen } from '@/screens/search-screen';
 
 import { TabNavigator } from './tab-navigator';
 
@@ -14,6 +15,7 @@ export function RootNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Report" component={ReportScreen} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { LocationMarker } from '@/components/search/location-marker';
 import { NEIGHBORHOOD_ZOOM } from '@/constants/map';
 import { spacing } from '@/constants/theme';
 import { useInitialCentering } from '@/hooks/use-initial-centering';
@@ -115,6 +116,7 @@ export function PlaceMap({
           onPlacePress={handlePlacePress}
           onClusterPress={moveCamera}
         />
+        <LocationMarker />
       </BaseMap>
       <MapToolbar />
       {selectedPlaceId ? (

@@ -14,6 +14,11 @@ export function toPosition(coordinates: readonly number[]): Position {
   return { lat, lon };
 }
 
+/** About 100 m: a walking user causes few requests, and the server learns no exact position. */
+export function roundPosition({ lat, lon }: Position): Position {
+  return { lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) };
+}
+
 export function measureDistanceM(from: Position, to: Position): number {
   return distance(toLonLat(from), toLonLat(to), { units: 'meters' });
 }

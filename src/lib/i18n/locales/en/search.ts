@@ -1,1 +1,23 @@
-export const search = {};
+export const search = {
+  clearText: 'Clear search',
+  startTitle: 'Where are you walking?',
+  startMessage: 'Find a dog-friendly place, a town, a street or a postcode.',
+  recent: 'Recent searches',
+  clearRecent: 'Clear',
+  places: 'Dog-friendly places',
+  locations: 'Addresses and towns',
+  showMore: 'More',
+  emptyTitle: 'No trace of that',
+  emptyMessage: 'Check the spelling, or try a town nearby in the Netherlands or Belgium.',
+  offlineEmptyTitle: 'Not on this phone',
+  offlineEmptyMessage: 'Without a connection you can only find places that you’ve seen before.',
+  kind: {
+    municipality: 'Municipality',
+    district: 'District',
+    neighbourhood: 'Neighbourhood',
+    station: 'Station',
+    park: 'Park',
+    postcode: 'Postcode',
+  },
+  country: { NL: 'Netherlands', BE: 'Belgium' },
+};

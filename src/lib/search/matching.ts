@@ -1,0 +1,58 @@
+/** Compares text as the server does: whatever its case, accents and punctuation. */
+
+const NON_WORD_CHARACTERS = /[^a-z0-9\u00df-\u02af\u0370-\u1fff]+/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+function foldWords(text: string): string[] {
+  const unaccented = text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase();
+  return unaccented.split(NON_WORD_CHARACTERS).filter(Boolean);
+}
+
+/** "Café 't Hoekje" becomes "cafethoekje". */
+export function toSearchKey(text: string): string {
+  return foldWords(text).join('');
+}
+
+/** True if `name` holds every word of `query`. */
+export function matchesQuery(name: string, query: string): boolean {
+  const key = toSearchKey(name);
+  const words = foldWords(query);
+  return words.length > 0 && words.every((word) => key.includes(word));
+}
+
+/** Returns the first and last index in `characters` of `key`, preferably at the start of a word. */
+function findRange(characters: string[], key: string): [number, number] | undefined {
+  const keys = characters.map(toSearchKey);
+  // One entry per letter of the folded text, since "Ĳ" folds to two letters and "-" to none.
+  const sourceIndexes = keys.flatMap((letters, index) => [...letters].map(() => index));
+  const foldedText = keys.join('');
+  const ranges = sourceIndexes.flatMap((first, offset): [number, number][] => {
+    const last = sourceIndexes[offset + key.length - 1];
+    const isMatch = key !== '' && foldedText.startsWith(key, offset);
+    return isMatch && last !== undefined ? [[first, last]] : [];
+  });
+  return ranges.find(([first]) => !keys[first - 1]) ?? ranges[0];
+}
+
+/** Splits `text` into the stretches that `query` matches and those between them. */
+export function splitByMatch(text: string, query: string): TextSegment[] {
+  const characters = [...text];
+  const wholeRange = findRange(characters, toSearchKey(query));
+  const ranges = wholeRange
+    ? [wholeRange]
+    : foldWords(query).map((word) => findRange(characters, word));
+
+  const segments: TextSegment[] = [];
+  characters.forEach((character, index) => {
+    const isMatch = ranges.some((range) => range && range[0] <= index && index <= range[1]);
+    const lastSegment = segments[segments.length - 1];
+    if (lastSegment?.isMatch === isMatch) lastSegment.text += character;
+    else segments.push({ text: character, isMatch });
+  });
+  return segments;
+}
