@@ -27,7 +27,7 @@ const USAGE_DESCRIPTIONS = {
   },
 };
 
-const apiUrl = process.env.API_URL?.replace(/\/+$/, '') || undefined;
+const apiUrl = process.env.API_URL;
 
 // Both platforms verify app links over HTTPS only.
 const appLinkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];

@@ -33,6 +33,7 @@ module.exports = {
   projects: [
     createProject('ios', [
       '<rootDir>/{src,dev}/**/*.test.{ts,tsx}',
+      '<rootDir>/test/app-config.test.ts',
       '<rootDir>/test/{screens,uploads}/**/*.test.{ts,tsx}',
     ]),
     // What differs by platform: the native adapters, and the map screen as a whole.
