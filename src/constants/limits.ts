@@ -1,2 +1,8 @@
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const REQUIRED_CONFIRMATION_COUNT = 3;
+export const MAX_LEASH_PERIOD_COUNT = 6;
+export const MAX_PLACE_PHOTO_COUNT = 30;
+export const MAX_PHOTOS_PER_ADDITION = 5;
+export const MAX_PHOTO_SIDE_PX = 2048;
+export const PHOTO_JPEG_QUALITY = 0.8;
+export const PHOTO_UPLOAD_TIMEOUT_MS = 120_000;

@@ -32,6 +32,8 @@ export const colors = {
   unverified: '#92400E',
   unverifiedContainer: '#FFF5E0',
   star: '#FBBF24',
+  starOutline: '#B7791F',
+  successTint: '#CDEBD3',
 
   mapLand: '#F4F4E4',
   clusterHalo: 'rgba(130, 85, 0, 0.2)',

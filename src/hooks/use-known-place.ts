@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import type { PlaceSummary } from '@/lib/api/types';
 import { placeCacheStore } from '@/lib/places/place-cache';
+import { savedPlacesStore } from '@/lib/places/saved-places';
 
 import { useWaitingPlaces } from './use-waiting-places';
 
@@ -11,5 +12,8 @@ export function useKnownPlace(placeId: string | undefined): PlaceSummary | undef
     places.find(({ id }) => id === placeId),
   );
   const waitingPlace = useWaitingPlaces().find(({ id }) => id === placeId);
-  return cachedPlace ?? waitingPlace;
+  const savedPlace = useStore(savedPlacesStore, ({ places }) =>
+    places.find(({ id }) => id === placeId),
+  );
+  return cachedPlace ?? waitingPlace ?? savedPlace;
 }

@@ -10,7 +10,9 @@ import { restoreSession, watchAccountChange } from './auth/session';
 import { applyLanguage } from './i18n/language';
 import { startLiveUpdates } from './places/live-updates';
 import { removeCachedPlaces } from './places/place-cache';
+import { startSavedPlaceSync } from './places/saved-places';
 import { hydratePersistedStores } from './storage';
+import { startUploadQueue } from './uploads/start';
 
 /** Most answers depend on who asks, so none is kept for the next account. */
 function discardAccountData(): void {
@@ -41,6 +43,8 @@ export async function startApp(platform: Platform): Promise<Unsubscribe> {
     platform.watchConnectivity((isOnline) => onlineManager.setOnline(isOnline)),
     watchAppFocus(),
     startLiveUpdates(),
+    startSavedPlaceSync(),
+    await startUploadQueue(),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

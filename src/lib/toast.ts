@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { hasErrorCode, isServerError, NetworkError } from './api/errors';
 import { playErrorHaptic, playSuccessHaptic } from './haptics';
 import { i18n } from './i18n';
 import { describeError } from './i18n/describe-error';
@@ -25,6 +26,13 @@ export function showErrorToast(error: unknown, retry?: () => void): void {
   playErrorHaptic();
   const action = retry && { label: i18n.t('common.retry'), onPress: retry };
   toastStore.setState({ toast: { message: describeError(error), tone: 'error', action } });
+}
+
+/** Offers `retry` only when that can help. A 401 gets no toast, as it opens the sign-in prompt. */
+export function showWriteError(error: unknown, retry: () => void): void {
+  if (hasErrorCode(error, 'unauthorized')) return;
+  const isTemporary = error instanceof NetworkError || isServerError(error);
+  showErrorToast(error, isTemporary ? retry : undefined);
 }
 
 export function dismissToast(): void {

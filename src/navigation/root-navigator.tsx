@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { RootStackParamList } from '@/lib/navigation';
 import { BlockedMembersScreen } from '@/screens/blocked-members-screen';
+import { PhotoViewerScreen } from '@/screens/photo-viewer-screen';
 import { ReportScreen } from '@/screens/report-screen';
 import { SearchScreen } from '@/screens/search-screen';
 
@@ -16,6 +17,11 @@ export function RootNavigator(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{ animation: 'fade' }}
+      />
       <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Report" component={ReportScreen} />

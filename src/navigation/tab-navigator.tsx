@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Flag from 'lucide-react-native/icons/flag';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
@@ -16,6 +17,7 @@ import { playSelectionHaptic } from '@/lib/haptics';
 import type { TabParamList } from '@/lib/navigation';
 import { MapScreen } from '@/screens/map-screen';
 import { ReportsScreen } from '@/screens/reports-screen';
+import { SavedScreen } from '@/screens/saved-screen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -52,6 +54,11 @@ export function TabNavigator(): ReactNode {
           name="Map"
           component={MapScreen}
           options={createTabOptions(t('common.tabs.map'), MapIcon)}
+        />
+        <Tab.Screen
+          name="Saved"
+          component={SavedScreen}
+          options={createTabOptions(t('common.tabs.saved'), Bookmark)}
         />
         {canModerate && (
           <Tab.Screen

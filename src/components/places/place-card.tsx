@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LeashLine } from '@/components/leash/leash-line';
 import { ListCard } from '@/components/ui/list-card';
 import type { PlaceSummary } from '@/lib/api/types';
 import { formatDistance, joinFacts } from '@/lib/i18n/format';
@@ -32,6 +33,7 @@ export const PlaceCard = memo(function PlaceCard({
       picture={<CategoryTile category={place.category} mediaId={place.thumbnailMediaId} />}
       title={place.title}
       subtitle={joinFacts(describePlaceKind(place), note ?? describeDogsInside(place))}
+      detail={<LeashLine place={place} />}
       trailingText={distanceM === undefined ? undefined : formatDistance(distanceM)}
       onPress={() => openPlace(place.id)}
     >

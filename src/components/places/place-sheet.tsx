@@ -1,10 +1,163 @@
-import type { ReactNode } from 'react';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState, ErrorState } from '@/components/ui/list-states';
+import { SHEET_HANDLE_HEIGHT, sheetStyles } from '@/components/ui/sheet-styles';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useBackButton } from '@/hooks/use-back-button';
+import { usePlace } from '@/hooks/use-place';
+
+import { PlaceContent } from './detail/place-content';
+import { PlaceSkeleton } from './detail/place-skeleton';
+
+/** Shows the header, the actions and the photos. */
+const PEEK_CONTENT_HEIGHT = 312;
+const MAX_PEEK_FRACTION = 0.5;
+const PEEK_INDEX = 0;
+const EXPANDED_INDEX = 1;
+/** A sideways swipe on the photos stays within this, so it does not move the sheet. */
+const DRAG_THRESHOLD: [number, number] = [-8, 8];
 
 /** The height of the sheet at rest, from the bottom of the window. */
 export function usePlaceSheetPeekHeight(): number {
-  return 300;
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  return Math.min(PEEK_CONTENT_HEIGHT + bottom, Math.round(height * MAX_PEEK_FRACTION));
 }
 
-export function PlaceSheet(_props: { placeId: string; onClose: () => void }): ReactNode {
-  return null;
+interface PlaceSheetProps {
+  placeId: string;
+  onClose: () => void;
 }
+
+function SheetBody({
+  placeId,
+  onClose,
+  onDeleted,
+}: PlaceSheetProps & { onDeleted: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const state = usePlace(placeId);
+  const title = state.place?.title;
+
+  useEffect(() => {
+    if (title) AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  if (state.place) return <PlaceContent {...state} place={state.place} onDeleted={onDeleted} />;
+  if (state.isGone) {
+    return (
+      <EmptyState
+        isCompact
+        icon={MapPinOff}
+        title={t('place.goneTitle')}
+        message={t('place.goneMessage')}
+        action={{ label: t('place.backToMap'), onPress: onClose }}
+      />
+    );
+  }
+  if (state.error) return <ErrorState isCompact error={state.error} onRetry={state.refetch} />;
+  return <PlaceSkeleton />;
+}
+
+/** A button as well as a handle, for those who cannot drag. */
+function SheetHandle({
+  isExpanded,
+  onPress,
+}: {
+  isExpanded: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t(isExpanded ? 'place.collapse' : 'place.expand')}
+      onPress={onPress}
+      style={styles.handle}
+    >
+      <View style={[sheetStyles.handleIndicatorStyle, styles.handleIndicator]} />
+    </Touchable>
+  );
+}
+
+function CloseButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable aria-label={t('common.close')} onPress={onPress} style={styles.close}>
+      <View style={styles.closeCircle}>
+        <X size={18} color={colors.text} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const peekHeight = usePlaceSheetPeekHeight();
+  const snapPoints = useMemo(() => [peekHeight, '100%'], [peekHeight]);
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  // The sheet calls `onClose` once it has slid away.
+  const slideAway = useCallback(() => sheetRef.current?.close(), []);
+  useBackButton(slideAway);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      backgroundStyle={sheetStyles.backgroundStyle}
+      handleComponent={null}
+      snapPoints={snapPoints}
+      topInset={insets.top + spacing.sm}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      activeOffsetY={DRAG_THRESHOLD}
+      onChange={(index) => setIsExpanded(index === EXPANDED_INDEX)}
+      onClose={onClose}
+    >
+      <View testID="place-sheet" onAccessibilityEscape={slideAway} style={styles.sheet}>
+        <SheetHandle
+          isExpanded={isExpanded}
+          onPress={() => sheetRef.current?.snapToIndex(isExpanded ? PEEK_INDEX : EXPANDED_INDEX)}
+        />
+        <BottomSheetScrollView>
+          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+            <SheetBody placeId={placeId} onClose={slideAway} onDeleted={onClose} />
+            <CloseButton onPress={slideAway} />
+          </View>
+        </BottomSheetScrollView>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1 },
+  // Its touch area reaches over the title, which takes no touches itself.
+  handle: {
+    zIndex: 1,
+    height: sizes.touchTarget,
+    marginBottom: SHEET_HANDLE_HEIGHT - sizes.touchTarget,
+    marginHorizontal: sizes.touchTarget + spacing.lg,
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+  },
+  handleIndicator: { borderRadius: radii.full },
+  content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  close: {
+    position: 'absolute',
+    top: 0,
+    right: 10,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    paddingTop: 2,
+  },
+  closeCircle: { padding: 7, borderRadius: radii.full, backgroundColor: colors.inset },
+});

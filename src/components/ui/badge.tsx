@@ -10,6 +10,7 @@ const TONES = {
   neutral: { content: colors.textSecondary, fill: colors.inset },
   success: { content: colors.success, fill: colors.successContainer },
   unverified: { content: colors.unverified, fill: colors.unverifiedContainer },
+  warning: { content: colors.unverified, fill: colors.unverifiedContainer },
   error: { content: colors.error, fill: colors.errorContainer },
 };
 

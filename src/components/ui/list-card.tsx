@@ -11,6 +11,8 @@ interface ListCardProps {
   picture: ReactNode;
   title: string;
   subtitle: ReactNode;
+  /** A further line, under the subtitle. */
+  detail?: ReactNode;
   /** Badges, under the subtitle. */
   children?: ReactNode;
   /** Shown at the end of the row in place of the chevron. */
@@ -22,6 +24,7 @@ export function ListCard({
   picture,
   title,
   subtitle,
+  detail,
   children,
   trailingText,
   onPress,
@@ -36,6 +39,7 @@ export function ListCard({
         <Text variant="caption" numberOfLines={2}>
           {subtitle}
         </Text>
+        {detail}
         {children !== undefined && <View style={styles.badges}>{children}</View>}
       </View>
       {trailingText === undefined ? (

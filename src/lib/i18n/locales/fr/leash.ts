@@ -1,3 +1,59 @@
 import type { en } from '../en';
 
-export const leash: typeof en.leash = {};
+export const leash: typeof en.leash = {
+  rule: { off_leash: 'Sans laisse', leashed: 'En laisse', prohibited: 'Chiens interdits' },
+  ruleInSentence: {
+    off_leash: 'sans laisse',
+    leashed: 'en laisse',
+    prohibited: 'chiens interdits',
+  },
+  now: {
+    off_leash: 'Sans laisse en ce moment',
+    leashed: 'En laisse en ce moment',
+    prohibited: 'Interdit en ce moment',
+  },
+  until: {
+    today: 'jusqu’à {{time}}',
+    midnight: 'jusqu’à minuit',
+    tomorrow: 'jusqu’à demain {{time}}',
+    // "Jusqu’au 15 mars" would include the day on which the next rule starts.
+    later: '{{rule}} dès le {{date}}',
+  },
+  from: {
+    today: '{{rule}} dès {{time}}',
+    midnight: '{{rule}} dès minuit',
+    tomorrow: '{{rule}} dès demain {{time}}',
+    later: '{{rule}} dès le {{date}}',
+  },
+  firstOfMonth: '1er',
+  allYear: 'Sans laisse toute l’année',
+  seasonal: 'Les règles varient selon la saison',
+  everyDay: 'Tous les jours',
+  period: '{{when}} : {{rule}}',
+  otherwise: 'Le reste du temps : {{rule}}',
+  signs: 'Les panneaux sur place font toujours foi.',
+  editor: {
+    label: 'Quelle règle, et quand ?',
+    hint: 'Avec des dates, chacun voit aussitôt si son chien peut courir librement.',
+    presets: { beach: 'Saison balnéaire', breeding: 'Nidification', evening: 'Le soir seulement' },
+    addPeriod: 'Ajouter une période',
+    editPeriod: 'Modifier {{period}}',
+    removePeriod: 'Supprimer cette période',
+    rule: 'Règle',
+    startDate: 'Premier jour',
+    endDate: 'Dernier jour',
+    hours: 'Horaires',
+    allDay: 'Toute la journée',
+    partOfDay: 'Certaines heures',
+    startTime: 'De',
+    endTime: 'À',
+    overnight: 'La période continue après minuit, jusqu’au lendemain.',
+    sameTime: 'Choisissez des heures de début et de fin différentes.',
+    defaultRule: 'Le reste du temps',
+    overlap: 'Si des périodes se chevauchent, la règle la plus stricte s’applique.',
+    month: 'Mois',
+    day: 'Jour',
+    hour: 'Heure',
+    minute: 'Minutes',
+  },
+};

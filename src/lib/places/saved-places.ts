@@ -1,0 +1,73 @@
+/** Bookmarks. Each holds its own copy of the place, because the place cache evicts. */
+import { matchQuery, replaceEqualDeep, type QueryCacheNotifyEvent } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import { queryClient } from '@/lib/api/query-client';
+import type { PlaceSummary } from '@/lib/api/types';
+import { createPersistedStore } from '@/lib/storage';
+import type { Unsubscribe } from '@/platform/types';
+
+import { placeCacheStore } from './place-cache';
+import { getPlaceKey } from './queries';
+import { placeSummarySchema } from './stored-schemas';
+
+/** This many of the largest places fit in one stored value. */
+export const MAX_SAVED_PLACE_COUNT = 200;
+
+/** `places` is ordered by when each was saved, newest first. */
+export const savedPlacesStore = createPersistedStore<{ places: PlaceSummary[] }>({
+  name: 'savedPlaces',
+  version: 1,
+  schema: z.object({ places: z.array(placeSummarySchema) }),
+  initialState: { places: [] },
+});
+
+function getSavedPlaces(): PlaceSummary[] {
+  return savedPlacesStore.getState().places;
+}
+
+/** Skips the write to storage when nothing differs. */
+function setSavedPlaces(places: PlaceSummary[]): void {
+  const sharedPlaces = replaceEqualDeep(getSavedPlaces(), places);
+  if (sharedPlaces !== getSavedPlaces()) savedPlacesStore.setState({ places: sharedPlaces });
+}
+
+/** Returns false when MAX_SAVED_PLACE_COUNT is reached. */
+export function savePlace(place: PlaceSummary): boolean {
+  const otherPlaces = getSavedPlaces().filter(({ id }) => id !== place.id);
+  if (otherPlaces.length >= MAX_SAVED_PLACE_COUNT) return false;
+  // Parsing drops the fields of a PlaceDetail, some of which are about the signed-in member.
+  setSavedPlaces([placeSummarySchema.parse(place), ...otherPlaces]);
+  return true;
+}
+
+export function unsavePlace(placeId: string): void {
+  setSavedPlaces(getSavedPlaces().filter(({ id }) => id !== placeId));
+}
+
+function copyFromPlaceCache({ places }: { places: PlaceSummary[] }): void {
+  const cachedById = new Map(places.map((place) => [place.id, place]));
+  setSavedPlaces(
+    getSavedPlaces()
+      .map((place) => cachedById.get(place.id) ?? place)
+      .filter(({ status }) => status !== 'hidden'),
+  );
+}
+
+function removeMissingPlace(event: QueryCacheNotifyEvent): void {
+  if (event.type !== 'updated' || event.action.type !== 'success') return;
+  if (event.action.data !== null) return;
+  setSavedPlaces(
+    getSavedPlaces().filter(({ id }) => !matchQuery({ queryKey: getPlaceKey(id) }, event.query)),
+  );
+}
+
+/** Applies every answer of the server to the saved places, until the result is called. */
+export function startSavedPlaceSync(): Unsubscribe {
+  const stopWatchingCache = placeCacheStore.subscribe(copyFromPlaceCache);
+  const stopWatchingQueries = queryClient.getQueryCache().subscribe(removeMissingPlace);
+  return () => {
+    stopWatchingCache();
+    stopWatchingQueries();
+  };
+}

@@ -1,0 +1,61 @@
+/** Requests that change an existing place. Each updates the caches with the server's answer. */
+import { callApi } from '@/lib/api/client';
+import { hasErrorCode } from '@/lib/api/errors';
+import type { Photo, PlaceDetail } from '@/lib/api/types';
+import { queryClient } from '@/lib/api/query-client';
+import type { DevicePosition } from '@/platform/types';
+
+import { applyPlaceChange, applyPlaceRemoval, refreshPlace } from './changes';
+import { getPlaceKey } from './queries';
+
+async function applyAnswer(placeId: string, request: Promise<PlaceDetail>): Promise<PlaceDetail> {
+  try {
+    const place = await request;
+    applyPlaceChange(place);
+    return place;
+  } catch (error) {
+    // These refusals show that the cached place is outdated.
+    if (hasErrorCode(error, 'not_found', 'place_hidden', 'already_confirmed')) {
+      refreshPlace(placeId);
+    }
+    throw error;
+  }
+}
+
+export function confirmPlace(placeId: string, position: DevicePosition): Promise<PlaceDetail> {
+  const params = { path: { place_id: placeId } };
+  const body = { lat: position.lat, lon: position.lon, accuracyM: position.accuracyM };
+  return applyAnswer(
+    placeId,
+    callApi((client) => client.POST('/places/{place_id}/confirm', { params, body })),
+  );
+}
+
+export function ratePlace(placeId: string, stars: number): Promise<PlaceDetail> {
+  const params = { path: { place_id: placeId } };
+  return applyAnswer(
+    placeId,
+    callApi((client) => client.PUT('/places/{place_id}/rating', { params, body: { stars } })),
+  );
+}
+
+/** A retry after a lost answer finds its target deleted already, which is the intended result. */
+function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) throw error;
+}
+
+export async function deletePlace(placeId: string): Promise<void> {
+  const params = { path: { place_id: placeId } };
+  await callApi((client) => client.DELETE('/places/{place_id}', { params })).catch(ignoreNotFound);
+  applyPlaceRemoval(placeId);
+}
+
+export async function deletePhoto(photo: Photo): Promise<void> {
+  const params = { path: { photo_id: photo.id } };
+  await callApi((client) => client.DELETE('/photos/{photo_id}', { params })).catch(ignoreNotFound);
+  queryClient.setQueryData<PlaceDetail | null>(
+    getPlaceKey(photo.placeId),
+    (place) => place && { ...place, photos: place.photos.filter(({ id }) => id !== photo.id) },
+  );
+  refreshPlace(photo.placeId);
+}
