@@ -48,11 +48,15 @@ function describeDates({ startDate, endDate }: LeashPeriod): string {
   return `${formatMonthDay(startDate, 'short')} – ${formatMonthDay(endDate, 'short')}`;
 }
 
-/** "15 May – 30 Sept, 07:00–21:00: no dogs" */
-export function describePeriod(period: LeashPeriod): string {
+/** "15 May – 30 Sept, 07:00–21:00" */
+export function describePeriodTimes(period: LeashPeriod): string {
   const hours = period.startTime ? `, ${period.startTime}–${period.endTime}` : '';
+  return describeDates(period) + hours;
+}
+
+export function describePeriod(period: LeashPeriod): string {
   return i18n.t('leash.period', {
-    when: describeDates(period) + hours,
+    when: describePeriodTimes(period),
     rule: i18n.t(`leash.ruleInSentence.${period.rule}`),
   });
 }

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipField } from '@/components/ui/chip-field';
+import { LEASH_RULES, type LeashRule } from '@/lib/leash/schedule';
+
+interface LeashRuleFieldProps {
+  label: string;
+  hint?: string;
+  value: LeashRule | null;
+  onChange: (rule: LeashRule) => void;
+}
+
+export function LeashRuleField(props: LeashRuleFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const options = LEASH_RULES.map((rule) => ({ value: rule, label: t(`leash.rule.${rule}`) }));
+  return <ChipField {...props} options={options} />;
+}
