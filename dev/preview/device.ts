@@ -4,7 +4,6 @@
  */
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-
 import type { DevicePosition, LocationPermission } from '@/platform/types';
 
 const MAX_EVENT_COUNT = 20;
@@ -22,6 +21,9 @@ export interface DeviceState {
   position: DevicePosition | null;
   permission: LocationPermission;
   isOnline: boolean;
+  isCameraAllowed: boolean;
+  /** The account that the phone is signed in to at Apple and Google. */
+  providerEmail: string;
   events: DeviceEvent[];
 }
 
@@ -34,6 +36,8 @@ export const deviceStore = create<DeviceState>()(
       position: MAASTRICHT,
       permission: 'granted',
       isOnline: true,
+      isCameraAllowed: true,
+      providerEmail: 'noor@example.com',
       events: [],
     }),
     { name: STORAGE_KEY },

@@ -1,8 +1,11 @@
 import type { LocationService, Platform, TokenStorage, Unsubscribe } from '@/platform/types';
 
+import { openLink, saveJsonFile } from './browser-actions';
 import { deviceStore, recordDeviceEvent, type DeviceState } from './device';
+import { identity } from './identity';
 import { LeafletMarker, LeafletPolygon } from './leaflet-overlays';
 import { LeafletView } from './leaflet-view';
+import { photos } from './photos';
 
 const TOKEN_KEY = 'preview.token';
 
@@ -53,7 +56,11 @@ export const previewPlatform: Platform = {
   apiUrl: deviceStore.getState().apiUrl,
   map: { View: LeafletView, Marker: LeafletMarker, Polygon: LeafletPolygon },
   location,
+  photos,
   tokenStorage,
+  identity,
+  openLink,
+  saveJsonFile,
   watchConnectivity: (listener) => watchDevice('isOnline', listener),
   shareLink: (content) => recordDeviceEvent('shareLink', content),
   openMapApp: (destination) => recordDeviceEvent('openMapApp', destination),

@@ -40,6 +40,13 @@ export const colors = {
   userPosition: '#2563EB',
 } as const;
 
+export const googleBrandColors = {
+  red: '#EA4335',
+  blue: '#4285F4',
+  yellow: '#FBBC05',
+  green: '#34A853',
+} as const;
+
 export const fonts = {
   regular: 'Nunito_400Regular',
   semiBold: 'Nunito_600SemiBold',

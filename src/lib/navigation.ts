@@ -18,7 +18,18 @@ export type RootStackParamList = {
   PhotoViewer: { placeId: string; photoId: string };
   AddPlace: undefined;
   EditPlace: { placeId: string };
+  EditUpload: { uploadId: string };
   SignIn: { reason: SignInReason };
+  EmailSignIn: undefined;
+  Registration: { email: string };
+  MailedCode: undefined;
+  SignInLink: { linkToken: string };
+  ChooseDisplayName: undefined;
+  ResetPassword: undefined;
+  EditDisplayName: undefined;
+  ChangePassword: undefined;
+  Language: undefined;
+  About: undefined;
   Report: { placeId: string; photoId?: string };
   BlockedMembers: undefined;
 };

@@ -6,6 +6,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Flag from 'lucide-react-native/icons/flag';
 import MapIcon from 'lucide-react-native/icons/map';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
@@ -16,6 +17,7 @@ import { useProfile } from '@/hooks/use-profile';
 import { playSelectionHaptic } from '@/lib/haptics';
 import type { TabParamList } from '@/lib/navigation';
 import { MapScreen } from '@/screens/map-screen';
+import { ProfileScreen } from '@/screens/profile-screen';
 import { ReportsScreen } from '@/screens/reports-screen';
 import { SavedScreen } from '@/screens/saved-screen';
 
@@ -67,6 +69,11 @@ export function TabNavigator(): ReactNode {
             options={createTabOptions(t('common.tabs.reports'), Flag)}
           />
         )}
+        <Tab.Screen
+          name="Profile"
+          component={ProfileScreen}
+          options={createTabOptions(t('common.tabs.profile'), UserRound)}
+        />
       </Tab.Navigator>
     </Portal.Host>
   );

@@ -1,6 +1,10 @@
 import { useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { createTestIdentity } from './identity';
+
+import { createTestPhotos } from './photos';
+
 export const API_URL = 'https://kwispel.example.com';
 export const UTRECHT = { lat: 52.0907, lon: 5.1214 };
 
@@ -55,6 +59,7 @@ export function createTestPlatform({
         return () => undefined;
       },
     },
+    photos: createTestPhotos(),
     tokenStorage: {
       read: async () => device.token,
       write: async (value) => void (device.token = value),
@@ -65,6 +70,9 @@ export function createTestPlatform({
       connectivityListeners.add(listener);
       return () => connectivityListeners.delete(listener);
     },
+    identity: createTestIdentity(),
+    openLink: jest.fn(async () => undefined),
+    saveJsonFile: jest.fn(async () => true),
     shareLink: jest.fn(async () => undefined),
     openMapApp: jest.fn(async () => undefined),
     openSettings: jest.fn(async () => undefined),

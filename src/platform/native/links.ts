@@ -1,3 +1,4 @@
+import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform as NativePlatform, Share } from 'react-native';
 
 import type { Platform } from '../types';
@@ -19,4 +20,8 @@ export const openMapApp: Platform['openMapApp'] = async ({ position, title }) =>
       ? `https://maps.apple.com/?ll=${coordinates}&q=${label}`
       : `geo:${coordinates}?q=${coordinates}(${label})`,
   );
+};
+
+export const openLink: Platform['openLink'] = async (url) => {
+  await (url.startsWith('mailto:') ? Linking.openURL(url) : openBrowserAsync(url));
 };

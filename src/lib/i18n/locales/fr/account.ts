@@ -1,3 +1,160 @@
 import type { en } from '../en';
 
-export const account: typeof en.account = {};
+export const account: typeof en.account = {
+  continue: 'Continuer',
+  signIn: {
+    action: 'Se connecter',
+    title: {
+      addPlace: 'Connectez-vous pour ajouter un lieu',
+      addPhoto: 'Connectez-vous pour ajouter une photo',
+      confirm: 'Connectez-vous pour confirmer ce lieu',
+      rate: 'Connectez-vous pour noter ce lieu',
+      report: 'Connectez-vous pour signaler ceci',
+      contributions: 'Connectez-vous pour voir vos ajouts',
+      profile: 'Connectez-vous à Kwispel',
+      expired: 'Reconnectez-vous',
+    },
+    message:
+      'Les maîtres font cette carte ensemble. C’est gratuit, et la consulter ne demande aucun compte.',
+    expiredMessage: 'Votre session a pris fin. Ce que vous avez saisi est conservé.',
+    offlineMessage: 'Vous êtes hors ligne. Il faut du réseau pour se connecter.',
+    withEmail: 'Continuer par e-mail',
+    withGoogle: 'Continuer avec Google',
+    inProgress: 'Connexion en cours',
+    providerFailed: 'Cela n’a pas fonctionné. Réessayez, ou continuez par e-mail.',
+    legalNotice:
+      'En continuant, vous acceptez les <rules>règles de la communauté</rules> et la <privacy>politique de confidentialité</privacy>.',
+    welcome: 'Bienvenue, {{displayName}} !',
+  },
+  fields: {
+    email: 'Adresse e-mail',
+    invalidEmail: 'Saisissez une adresse comme nom@example.com.',
+    password: 'Mot de passe',
+    currentPassword: 'Mot de passe actuel',
+    newPassword: 'Nouveau mot de passe',
+    passwordHint: 'Au moins {{count}} caractères.',
+    showPassword: 'Afficher le mot de passe',
+    hidePassword: 'Masquer le mot de passe',
+    displayName: 'Nom affiché',
+    displayNameHint: 'Il apparaît avec vos lieux et vos photos.',
+  },
+  email: {
+    sendLink: 'Recevoir un lien de connexion',
+    orPassword: 'ou avec votre mot de passe',
+    forgotPassword: 'Mot de passe oublié ?',
+    wrongCredentials: 'Cette adresse et ce mot de passe ne correspondent pas.',
+  },
+  registration: {
+    title: 'Créer un compte',
+  },
+  code: {
+    title: 'Consultez vos e-mails',
+    sent: {
+      signIn: 'Nous avons écrit à {{email}}. Ouvrez le lien, ou saisissez le code.',
+      passwordReset:
+        'Nous avons écrit à {{email}}. Ouvrez le lien ou saisissez le code, puis choisissez un mot de passe.',
+      registration: 'Nous avons écrit à {{email}}. Saisissez le code pour créer votre compte.',
+    },
+    label: 'Code à 6 chiffres',
+    hint: 'Valable 10 minutes. Rien reçu ? Regardez dans vos spams.',
+    wrong: 'Ce code est incorrect. Utilisez celui du dernier e-mail.',
+    expired: 'Ce code n’est plus valable. Demandez un nouvel e-mail.',
+    resend: 'Renvoyer un e-mail',
+    resent: 'Un nouvel e-mail est en route.',
+  },
+  link: {
+    expiredTitle: 'Ce lien n’est plus valable',
+    expiredMessage: 'Un lien sert une seule fois, pendant 10 minutes.',
+    requestNew: 'Demander un nouveau lien',
+    signedInTitle: 'Votre session est déjà ouverte',
+    signedInMessage:
+      'Ce lien peut ouvrir un autre compte. Ne l’utilisez que si vous l’avez demandé.',
+    useLink: 'Se connecter avec ce lien',
+  },
+  name: {
+    chooseTitle: 'Comment vous appeler ?',
+    chooseMessage: 'Ravis de vous accueillir ! Votre prénom suffit, ou celui de votre chien.',
+    editTitle: 'Modifier votre nom',
+    saved: 'Votre nom est enregistré.',
+  },
+  password: {
+    notSet: 'Aucun',
+    firstMessage: 'Avec un mot de passe, plus besoin d’attendre un e-mail pour vous connecter.',
+    resetMessage: 'Votre session est ouverte. Choisissez un mot de passe pour la prochaine fois.',
+    otherDevices: 'Vos autres appareils seront déconnectés.',
+    save: 'Enregistrer le mot de passe',
+    saved: 'Votre mot de passe est enregistré.',
+    proofTitle: 'Vérifions que c’est bien vous',
+    proofMessage:
+      'Nous envoyons un code à {{email}}. Il vous permet de définir votre mot de passe.',
+    sendCode: 'Recevoir un code',
+  },
+  language: {
+    title: 'Langue',
+    name: 'Français',
+    mailHint: 'Nos e-mails vous parviennent aussi dans cette langue.',
+    notSaved: 'La langue de vos e-mails n’a pas pu être modifiée.',
+  },
+  profile: {
+    guestTitle: 'Rejoignez la meute',
+    guestMessage:
+      'Connectez-vous pour ajouter des lieux et des photos, et confirmer ceux des autres.',
+    noName: 'Pas encore de nom',
+    memberSince: 'Membre depuis {{month}}',
+    moderator: 'Modération',
+    places_one: 'lieu',
+    places_other: 'lieux',
+    photos_one: 'photo',
+    photos_other: 'photos',
+    confirmed_one: 'confirmé',
+    confirmed_other: 'confirmés',
+    suspendedTitle: 'Votre compte est suspendu',
+    suspendedMessage:
+      'Vous pouvez consulter la carte, mais pas contribuer. C’est une erreur ? Écrivez-nous.',
+    settings: 'Réglages',
+    blockedMembers: 'Membres bloqués',
+    about: 'À propos, règles et vie privée',
+    account: 'Compte',
+    download: 'Télécharger mes données',
+    downloaded: 'Vos données sont enregistrées.',
+  },
+  signOut: {
+    action: 'Se déconnecter',
+    uploadsTitle_one: '{{count}} ajout n’est pas encore envoyé',
+    uploadsTitle_other: '{{count}} ajouts ne sont pas encore envoyés',
+    uploadsMessage_one:
+      'Il reste sur ce téléphone et ne partira qu’à votre prochaine connexion ici.',
+    uploadsMessage_other:
+      'Ils restent sur ce téléphone et ne partiront qu’à votre prochaine connexion ici.',
+    confirm: 'Se déconnecter quand même',
+    done: 'Votre session est fermée.',
+  },
+  deletion: {
+    action: 'Supprimer mon compte et mes données',
+    title: 'Supprimer votre compte ?',
+    message: 'Cette action est définitive.',
+    removed:
+      'Ce qui disparaît : vos nom, adresse e-mail, photos, notes, confirmations, signalements et lieux non vérifiés.',
+    kept: 'Ce qui reste : vos lieux vérifiés par d’autres, attribués à un ancien membre.',
+    confirm: 'Supprimer définitivement',
+    done: 'Votre compte et vos données sont supprimés.',
+  },
+  about: {
+    title: 'À propos de Kwispel',
+    summary:
+      'La carte gratuite des lieux ouverts aux chiens aux Pays-Bas et en Belgique, faite par leurs maîtres.',
+    rules: 'Règles de la communauté',
+    privacy: 'Politique de confidentialité',
+    contact: 'Contact',
+    creditsTitle: 'Données de la carte',
+    credits: {
+      openStreetMap: 'Rues, adresses et frontières · ODbL',
+      kadaster: 'Terres, villes, quartiers et provinces des Pays-Bas · 2022',
+      geoNames: 'Noms de lieux · CC BY 4.0',
+      naturalEarth: 'Routes, rail, villes et provinces belges · domaine public',
+      gshhg: 'Côtes, lacs et rivières · LGPL 3',
+      stations: 'Gares · CC BY 4.0, ODbL',
+    },
+    version: 'Version {{version}}',
+  },
+};

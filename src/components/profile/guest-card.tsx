@@ -1,0 +1,22 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/list-states';
+import { SectionCard } from '@/components/ui/section-card';
+import { promptSignIn } from '@/lib/auth/sign-in-prompt';
+
+export function GuestCard(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SectionCard>
+      <EmptyState
+        isCompact
+        icon={UserRound}
+        title={t('account.profile.guestTitle')}
+        message={t('account.profile.guestMessage')}
+        action={{ label: t('account.signIn.action'), onPress: () => promptSignIn('profile') }}
+      />
+    </SectionCard>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Languages from 'lucide-react-native/icons/languages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionCard, SectionRow } from '@/components/ui/section-card';
+import type { Profile } from '@/lib/api/types';
+
+export function SettingsCard({ profile }: { profile: Profile | null }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isActiveMember = profile !== null && !profile.isSuspended;
+
+  return (
+    <SectionCard title={t('account.profile.settings')}>
+      <SectionRow
+        icon={Languages}
+        label={t('account.language.title')}
+        value={t('account.language.name')}
+        onPress={() => navigation.navigate('Language')}
+      />
+      {isActiveMember && profile.email !== null && (
+        <SectionRow
+          icon={KeyRound}
+          label={t('account.fields.password')}
+          value={profile.hasPassword ? undefined : t('account.password.notSet')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      )}
+      {isActiveMember && (
+        <SectionRow
+          icon={Ban}
+          label={t('account.profile.blockedMembers')}
+          onPress={() => navigation.navigate('BlockedMembers')}
+        />
+      )}
+      <SectionRow
+        icon={Info}
+        label={t('account.profile.about')}
+        onPress={() => navigation.navigate('About')}
+      />
+    </SectionCard>
+  );
+}

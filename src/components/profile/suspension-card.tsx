@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionCard } from '@/components/ui/section-card';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
+
+import { ContactRow } from './contact-row';
+
+export function SuspensionCard(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SectionCard title={t('account.profile.suspendedTitle')}>
+      <Text color={colors.error}>{t('account.profile.suspendedMessage')}</Text>
+      <ContactRow />
+    </SectionCard>
+  );
+}
