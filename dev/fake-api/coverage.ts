@@ -6,8 +6,11 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { FeatureCollection, MultiPolygon } from 'geojson';
 
 import type { Position, Schemas } from '@/lib/api/types';
+import { toLonLat } from '@/lib/geometry/position';
 
 import { SERVER_DIRECTORY } from '../runtime/project';
+
+import { createError } from './errors';
 
 type Coverage = FeatureCollection<MultiPolygon, { country: Schemas['Country'] }>;
 
@@ -16,8 +19,14 @@ const COVERAGE_PATH = join(SERVER_DIRECTORY, 'kwispel/geodata/data/coverage.geoj
 // Read on first use, since most screen tests never need it.
 let coverage: Coverage | undefined;
 
-export function findCountry({ lat, lon }: Position): Schemas['Country'] | undefined {
+/** Adds the country of `shape`, or answers 422 outside NL and BE. */
+export function addCountry<Shape extends { centroid: Position }>(
+  shape: Shape,
+): Shape & { country: Schemas['Country'] } {
   coverage ??= JSON.parse(gunzipSync(readFileSync(COVERAGE_PATH)).toString()) as Coverage;
-  const area = coverage.features.find((feature) => booleanPointInPolygon([lon, lat], feature));
-  return area?.properties.country;
+  const area = coverage.features.find((feature) =>
+    booleanPointInPolygon(toLonLat(shape.centroid), feature),
+  );
+  if (!area) throw createError('outside_coverage');
+  return { ...shape, country: area.properties.country };
 }

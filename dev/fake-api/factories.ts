@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { REQUIRED_CONFIRMATION_COUNT } from '@/constants/limits';
 import type {
   Photo,
   PlaceDetail,
@@ -15,11 +16,11 @@ import { buildSquare, offsetPosition, SAMPLE_PHOTO_PATH } from '../harness/place
 
 import { grantSession, insertUser } from './accounts';
 import { requireRow } from './errors';
-import { buildContent, isZoneCategory } from './place-content';
+import { buildContent, type PlaceContent } from './place-content';
 import { addConfirmation, buildPhoto, insertPlace, setRating } from './places';
 import { insertReport, toReport } from './reports';
 import { toPhoto, toPlaceDetail, toProfile } from './responses';
-import { createStore, getCurrentTime, type Hiding, type Store } from './store';
+import { createStore, getCurrentTime, type Hiding, type PlaceRow, type Store } from './store';
 
 /** The Vrijthof in Maastricht, where the first place is created. */
 export const DEFAULT_POSITION = { lat: 50.8492, lon: 5.6885 };
@@ -64,6 +65,34 @@ function buildHiding(reason?: Schemas['ReportReason'] | null): Hiding {
   return { reason: reason ?? 'inappropriate', hiddenAt: getCurrentTime(), moderatorId: null };
 }
 
+function buildPlaceContent(options: PlaceOptions, index: number): PlaceContent {
+  const { category = 'water_point', country = 'NL' } = options;
+  const point = options.point ?? offsetPosition(DEFAULT_POSITION, index * PLACE_SPACING_M);
+  // buildContent drops the defaults that do not apply to the category.
+  const defaults = {
+    title: `Place ${index + 1}`,
+    polygon: buildSquare(point, ZONE_SIDE_M),
+    seasonal: Boolean(options.leashPeriods?.length),
+    venueType: 'cafe',
+    dogsInside: true,
+  } as const;
+  return { ...buildContent({ ...defaults, ...options, category, point }), country };
+}
+
+function buildPlaceState({
+  status,
+  hiddenReason,
+  confirmCount = status === 'verified' ? REQUIRED_CONFIRMATION_COUNT : 0,
+  ratingSum = 0,
+  ratingCount = 0,
+  createdAt = getCurrentTime(),
+  updatedAt = createdAt,
+}: PlaceOptions): Partial<PlaceRow> {
+  const isVerified = status === 'verified' || confirmCount >= REQUIRED_CONFIRMATION_COUNT;
+  const hiding = status === 'hidden' ? buildHiding(hiddenReason) : null;
+  return { isVerified, hiding, confirmCount, ratingSum, ratingCount, createdAt, updatedAt };
+}
+
 export class Factories {
   /** The rows, for a test to inspect or change. */
   readonly store: Store = createStore();
@@ -85,32 +114,13 @@ export class Factories {
     return grantSession(this.store, requireRow(this.store.users.get(user.id)));
   }
 
-  /** An unverified water point by default. Returns the place as a guest would get it. */
-  createPlace(options: PlaceOptions = {}): PlaceDetail {
-    const { author = this.createUser(), category = 'water_point', status, hiddenReason } = options;
-    const {
-      confirmCount = status === 'verified' ? 3 : 0,
-      ratingSum = 0,
-      ratingCount = 0,
-    } = options;
-    const { id = randomUUID(), createdAt = getCurrentTime(), updatedAt = createdAt } = options;
-    const placeCount = this.store.places.size;
-    const center = options.point ?? offsetPosition(DEFAULT_POSITION, placeCount * PLACE_SPACING_M);
-    const defaults = {
-      category,
-      title: `Place ${placeCount + 1}`,
-      point: center,
-      polygon: isZoneCategory(category) ? buildSquare(center, ZONE_SIDE_M) : null,
-      seasonal: Boolean(options.leashPeriods?.length),
-      venueType: 'cafe',
-      dogsInside: true,
-    } as const;
+  /** An unverified water point by default. Returns the place without any caller's own state. */
+  createPlace({ author = this.createUser(), ...options }: PlaceOptions = {}): PlaceDetail {
     const place = insertPlace(this.store, {
-      ...buildContent({ ...defaults, ...options }, () => options.country ?? 'NL'),
-      ...{ id, authorId: author?.id ?? null, createdAt, updatedAt },
-      ...{ confirmCount, ratingSum, ratingCount },
-      isVerified: status === 'verified' || confirmCount >= 3,
-      hiding: status === 'hidden' ? buildHiding(hiddenReason) : null,
+      id: options.id ?? randomUUID(),
+      authorId: author?.id ?? null,
+      ...buildPlaceContent(options, this.store.places.size),
+      ...buildPlaceState(options),
     });
     return toPlaceDetail(this.store, place, null);
   }

@@ -9,7 +9,7 @@ import {
   measureAreaM2,
   removeRepeatedVertices,
 } from '@/lib/geometry/polygon';
-import { type LonLat, measureDistanceM, toLonLat, toPosition } from '@/lib/geometry/position';
+import { measureDistanceM, toLonLat, toPosition } from '@/lib/geometry/position';
 
 import { createError } from './errors';
 
@@ -22,7 +22,8 @@ export function buildPointGeometry(point: Position): Geometry {
   return { geometryType: 'point', point, polygon: null, centroid: point, areaM2: null };
 }
 
-export function buildZoneGeometry(drawnVertices: LonLat[]): Geometry {
+export function buildZoneGeometry(coordinates: number[][]): Geometry {
+  const drawnVertices = coordinates.map(toPosition).map(toLonLat);
   const reason = findPolygonFault(drawnVertices);
   if (reason) throw createError('invalid_polygon', { reason });
   const vertices = removeRepeatedVertices(drawnVertices);

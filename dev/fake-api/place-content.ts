@@ -1,10 +1,10 @@
 /** Which fields a place of each category has, and the fields that follow from them. */
 import { z } from 'zod';
 
-import type { Category, PlaceSummary, Position, Schemas } from '@/lib/api/types';
+import type { Category, PlaceSummary, Schemas } from '@/lib/api/types';
 import { createTextSchema } from '@/lib/text';
 
-import { createError, createFieldError } from './errors';
+import { createFieldError } from './errors';
 import { buildPointGeometry, buildZoneGeometry, type Geometry } from './geometry';
 import { createMultilineSchema, latitudeSchema, longitudeSchema, positionSchema } from './inputs';
 
@@ -90,10 +90,6 @@ export const placeChangesSchema = placeFieldsSchema.partial() satisfies z.ZodTyp
 
 type PlaceFields = Omit<Schemas['NewPlace'], 'id' | 'allowDuplicate'>;
 
-export function isZoneCategory(category: Category): boolean {
-  return FIELDS_BY_CATEGORY[category].includes('polygon');
-}
-
 function pickApplicableFields(fields: PlaceFields): Partial<PlaceFields> {
   const hasSchedule = fields.seasonal && fields.leashPeriods?.length;
   const names = FIELDS_BY_CATEGORY[fields.category].filter(
@@ -107,17 +103,11 @@ function pickApplicableFields(fields: PlaceFields): Partial<PlaceFields> {
 }
 
 /** Validates a place's complete `fields`, and drops those that its category does not have. */
-export function buildContent(
-  fields: PlaceFields,
-  findCountry: (position: Position) => Schemas['Country'] | undefined,
-): PlaceContent {
+export function buildContent(fields: PlaceFields): Omit<PlaceContent, 'country'> {
   const { point, polygon, ...applicable } = pickApplicableFields(fields);
   const geometry = point ? buildPointGeometry(point) : buildZoneGeometry(polygon ?? []);
-  const country = findCountry(geometry.centroid);
-  if (!country) throw createError('outside_coverage');
   return {
     ...geometry,
-    country,
     category: fields.category,
     title: fields.title,
     description: fields.description ?? '',

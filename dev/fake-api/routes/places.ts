@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Schemas } from '@/lib/api/types';
 
-import { findCountry } from '../coverage';
+import { addCountry } from '../coverage';
 import { createError } from '../errors';
 import { measureGapM, measureDistanceToShapeM } from '../geometry';
 import { getViewer, requireContributor } from '../guards';
@@ -89,7 +89,7 @@ export function addPlaceRoutes(app: Hono, store: Store): void {
     }
     if (storedPlace) throw createError('id_conflict');
 
-    const content = buildContent(fields, findCountry);
+    const content = addCountry(buildContent(fields));
     if (!allowDuplicate) checkForDuplicate(store, content, user);
     store.limits.places.charge(user.id);
     const place = insertPlace(store, { ...content, id, authorId: user.id });
@@ -100,7 +100,7 @@ export function addPlaceRoutes(app: Hono, store: Store): void {
     const user = requireContributor(store, context);
     const changes = await parseBody(context, placeChangesSchema);
     const place = requireOwnPlace(store, context.req.param('id'), user);
-    updatePlace(store, place, buildContent({ ...place, ...changes }, findCountry));
+    updatePlace(store, place, addCountry(buildContent({ ...place, ...changes })));
     return answerChange(context, place, user);
   });
 
