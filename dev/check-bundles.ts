@@ -42,7 +42,7 @@ function checkBundle(platform: Platform): string[] {
 runScript(async () => {
   // The Hermes compiler has no build for Linux on Arm.
   const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
-  await exportProject('.', EXPORT_DIRECTORY, [
+  exportProject('.', EXPORT_DIRECTORY, [
     ...PLATFORMS.map((platform) => `--platform=${platform}`),
     '--source-maps',
     ...(hasHermesCompiler ? [] : ['--no-bytecode']),

@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 import type { Browser, BrowserContext, Page, Request, ViewportSize } from 'playwright-core';
 
 import type { DeviceState, deviceStore } from '../preview/device';
+
+import { emulateFontScale, emulateSafeArea, REGULAR_VIEWPORT } from './display';
 import { createProxyHeaders, type Member, type Schemas } from './members';
 import type { ServerUrls } from './server';
 import { translations } from './translations';
@@ -14,7 +16,6 @@ declare global {
 const ACTION_TIMEOUT_MS = 15_000;
 // Metro bundles on the first request.
 const NAVIGATION_TIMEOUT_MS = 120_000;
-const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const LOCALE_BY_LANGUAGE = { en: 'en-GB', fr: 'fr-BE', nl: 'nl-NL' };
 const METRO_SOCKET_URL = /\/(hot|message)$/;
 // Chromium logs each refused or failed request, which tests cause on purpose.
@@ -80,9 +81,8 @@ async function createContext(host: DeviceHost, options: DeviceOptions): Promise<
   const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
   const context = await host.browser.newContext({
     baseURL: host.previewUrl,
-    viewport: viewport ?? DEFAULT_VIEWPORT,
+    viewport: viewport ?? REGULAR_VIEWPORT,
     deviceScaleFactor: pixelRatio,
-    // Chromium applies text-size-adjust only on a mobile device.
     isMobile: fontScale !== undefined,
     locale: LOCALE_BY_LANGUAGE[language ?? 'en'],
     timezoneId: timeZone ?? 'Europe/Amsterdam',
@@ -94,15 +94,7 @@ async function createContext(host: DeviceHost, options: DeviceOptions): Promise<
   // An edit to a source file must not reload the page halfway through a test.
   await context.routeWebSocket(METRO_SOCKET_URL, () => undefined);
   if (time) await context.clock.setSystemTime(time);
-  if (fontScale) await context.addInitScript(scaleText, fontScale);
   return context;
-}
-
-/** Runs in the page. */
-function scaleText(fontScale: number): void {
-  const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(`html { text-size-adjust: ${fontScale * 100}% !important }`);
-  document.adoptedStyleSheets.push(styleSheet);
 }
 
 function collectErrors(page: Page): string[] {
@@ -127,6 +119,8 @@ function trackPendingRequests(page: Page): Set<Request> {
 export async function openDevice(host: DeviceHost, options: DeviceOptions = {}): Promise<Device> {
   const context = await createContext(host, options);
   const page = await context.newPage();
+  await emulateSafeArea(page, options.viewport ?? REGULAR_VIEWPORT);
+  if (options.fontScale) await emulateFontScale(page, options.fontScale);
   const errors = collectErrors(page);
   const pendingRequests = trackPendingRequests(page);
 

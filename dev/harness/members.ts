@@ -3,12 +3,14 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import createClient, { type Client } from 'openapi-fetch';
 
-import type { components, paths } from '../../src/lib/api/schema';
+import type { paths } from '../../src/lib/api/schema';
+import type { Schemas } from '../../src/lib/api/types';
 import users from '../server/data/users.json';
+
 import { takeMail } from './inbox';
 import type { ServerUrls } from './server';
 
-export type Schemas = components['schemas'];
+export type { Schemas };
 export type ApiClient = Client<paths>;
 
 export interface Member {

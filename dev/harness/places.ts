@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { PROJECT_DIRECTORY } from '../runtime/project';
+
 import { createMember, getData, type Member, type Schemas } from './members';
 import type { ServerUrls } from './server';
 
@@ -89,7 +90,7 @@ export async function addConfirmations(
   }
 }
 
-export function addPhoto(uploader: Member, place: Place): Promise<Schemas['Photo']> {
+export function addPhoto(uploader: Member, place: { id: string }): Promise<Schemas['Photo']> {
   const form = new FormData();
   form.append('file', new Blob([readFileSync(SAMPLE_PHOTO_PATH)]), 'photo.jpg');
   return getData(

@@ -21,7 +21,7 @@ export async function startPreview(): Promise<Preview> {
   if (process.env.PREVIEW_URL) {
     return { url: new URL(process.env.PREVIEW_URL).origin, stop: () => undefined };
   }
-  await exportProject('dev/preview', EXPORT_DIRECTORY, ['--platform=web']);
+  exportProject('dev/preview', EXPORT_DIRECTORY, ['--platform=web']);
 
   const app = new Hono()
     .use(serveStatic({ root: EXPORT_DIRECTORY }))

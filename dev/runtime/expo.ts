@@ -1,8 +1,7 @@
-import { execFile } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 
-import { getPackageBinary, PROJECT_DIRECTORY } from './project';
+import { getPackageBinary, PROJECT_DIRECTORY, SetupError } from './project';
 
 /** Expo CLI needs no account, update check or service discovery for this project. */
 export const EXPO_ENVIRONMENT = {
@@ -13,18 +12,22 @@ export const EXPO_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
-/** Writes a production bundle of `projectRoot`. Expo's output is shown only in a failure. */
-export async function exportProject(
+/** Writes a production bundle of the Expo project in `projectRoot`. */
+export function exportProject(
   projectRoot: string,
   outputDirectory: string,
   options: string[],
-): Promise<void> {
-  await promisify(execFile)(
+): void {
+  const { status } = spawnSync(
     getPackageBinary('expo'),
     ['export', `--output-dir=${outputDirectory}`, ...options],
     {
       cwd: join(PROJECT_DIRECTORY, projectRoot),
       env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
+      stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
+  if (status !== 0) {
+    throw new SetupError(`The export of ${projectRoot} failed; its error is above.`);
+  }
 }

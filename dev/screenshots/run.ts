@@ -10,6 +10,7 @@ import { type Device, type DeviceHost, openDevice } from '../harness/device';
 import { startPreview } from '../harness/preview';
 import { startServer } from '../harness/server';
 import { OUTPUT_DIRECTORY, runScript, SetupError } from '../runtime/project';
+
 import { captureScreen } from './capture';
 import { writeContactSheets } from './contact-sheets';
 import type { Scene, Scenes } from './scene';
@@ -123,7 +124,8 @@ runScript(async () => {
     throw new SetupError(`No scene matches "${positionals.join('|')}".`);
   }
 
-  const [browser, preview] = await Promise.all([launchBrowser(), startPreview()]);
+  const browser = await launchBrowser();
+  const preview = await startPreview();
   await Promise.all(variants.map((variant) => runVariant(browser, preview.url, variant, areas)));
   await browser.close();
   preview.stop();

@@ -1,7 +1,5 @@
 import type { DeviceOptions } from '../harness/device';
-
-const REGULAR_VIEWPORT = { width: 390, height: 844 };
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+import { REGULAR_VIEWPORT, SMALL_VIEWPORT } from '../harness/display';
 
 export const VARIANTS: Record<string, DeviceOptions> = {
   en: { language: 'en', viewport: REGULAR_VIEWPORT },

@@ -1,4 +1,5 @@
 import { getData, signInAs } from '../../dev/harness/members';
+
 import { setUpHarness } from './support/harness';
 
 const harness = setUpHarness({ hasDemoPlaces: true });
