@@ -6,3 +6,4 @@ export const MAX_PHOTOS_PER_ADDITION = 5;
 export const MAX_PHOTO_SIDE_PX = 2048;
 export const PHOTO_JPEG_QUALITY = 0.8;
 export const PHOTO_UPLOAD_TIMEOUT_MS = 120_000;
+export const DUPLICATE_DISTANCE_M = 25;

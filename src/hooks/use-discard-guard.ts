@@ -3,18 +3,21 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { askConfirmation } from '@/lib/dialog';
 import { i18n } from '@/lib/i18n';
 
+function confirmDiscard(): Promise<boolean> {
+  return askConfirmation({
+    title: i18n.t('common.discard.title'),
+    message: i18n.t('common.discard.message'),
+    confirmLabel: i18n.t('common.discard.confirm'),
+    cancelLabel: i18n.t('common.discard.cancel'),
+    isDestructive: true,
+  });
+}
+
 /** Asks before the screen closes with unsaved input, whichever button or gesture closes it. */
-export function useDiscardGuard(hasUnsavedInput: boolean): void {
+export function useDiscardGuard(hasUnsavedInput: boolean, confirmLeaving = confirmDiscard): void {
   const navigation = useNavigation();
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const isConfirmed = await askConfirmation({
-      title: i18n.t('common.discard.title'),
-      message: i18n.t('common.discard.message'),
-      confirmLabel: i18n.t('common.discard.confirm'),
-      cancelLabel: i18n.t('common.discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmLeaving()) navigation.dispatch(data.action);
   });
 }

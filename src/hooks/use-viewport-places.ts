@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { PlaceCluster, PlaceSummary } from '@/lib/api/types';
 import { containsPosition, expandBounds, snapBounds, type Bounds } from '@/lib/geometry/bounds';
 import { getLongitudeSpan, type Viewport } from '@/lib/geometry/viewport';
-import { filtersStore, matchesFilters } from '@/lib/places/filters';
+import { filtersStore, matchesFilters, type PlaceFilters } from '@/lib/places/filters';
 import { isPlaceInBounds } from '@/lib/places/geometry';
 import { placeCacheStore } from '@/lib/places/place-cache';
 import { createViewportQuery } from '@/lib/places/queries';
@@ -31,8 +31,9 @@ function getRequestBounds({ bounds, zoom }: Viewport): Bounds {
   return expandBounds(snapBounds(bounds, cellDegrees), cellDegrees / 2);
 }
 
-export function useViewportPlaces(viewport: Viewport): ViewportPlaces {
-  const filters = useStore(filtersStore);
+/** Applies the user's filters, unless `fixedFilters` replaces them. */
+export function useViewportPlaces(viewport: Viewport, fixedFilters?: PlaceFilters): ViewportPlaces {
+  const filters = useStore(filtersStore, (userFilters) => fixedFilters ?? userFilters);
   const cachedPlaces = useStore(placeCacheStore, (state) => state.places);
   const bounds = useMemo(() => getRequestBounds(viewport), [viewport]);
   const { data, error, isPending, isPlaceholderData, refetch } = useQuery({

@@ -1,8 +1,15 @@
-import type { PlaceSummary } from '@/lib/api/types';
+import { useMemo } from 'react';
 
-const NONE: PlaceSummary[] = [];
+import type { PlaceSummary } from '@/lib/api/types';
+import { toWaitingPlace } from '@/lib/uploads/waiting-place';
+
+import { useOwnUploads } from './use-uploads';
 
 /** The signed-in member's places that are still in the upload queue. */
 export function useWaitingPlaces(): PlaceSummary[] {
-  return NONE;
+  const uploads = useOwnUploads();
+  return useMemo(
+    () => uploads.filter((upload) => upload.kind === 'place').map(toWaitingPlace),
+    [uploads],
+  );
 }

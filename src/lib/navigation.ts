@@ -27,7 +27,7 @@ export type RootStackParamList = {
   ChooseDisplayName: undefined;
   ResetPassword: undefined;
   EditDisplayName: undefined;
-  ChangePassword: undefined;
+  ChangePassword: { hasRecentSignIn: boolean } | undefined;
   Language: undefined;
   About: undefined;
   Report: { placeId: string; photoId?: string };

@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { useAccountUpdates } from '@/hooks/use-account-updates';
 import type { RootStackParamList } from '@/lib/navigation';
 import { AboutScreen } from '@/screens/about-screen';
+import { AddPlaceScreen } from '@/screens/add-place-screen';
 import { BlockedMembersScreen } from '@/screens/blocked-members-screen';
+import { EditPlaceScreen } from '@/screens/edit-place-screen';
+import { EditUploadScreen } from '@/screens/edit-upload-screen';
 import { ChooseDisplayNameScreen, EditDisplayNameScreen } from '@/screens/display-name-screens';
 import { EmailSignInScreen } from '@/screens/email-sign-in-screen';
 import { LanguageScreen } from '@/screens/language-screen';
@@ -46,6 +49,9 @@ export function RootNavigator(): ReactNode {
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+        <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
+        <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
+        <Stack.Screen name="EditUpload" component={EditUploadScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
       </Stack.Group>
     </Stack.Navigator>

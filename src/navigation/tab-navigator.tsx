@@ -6,6 +6,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Flag from 'lucide-react-native/icons/flag';
 import MapIcon from 'lucide-react-native/icons/map';
+import PawPrint from 'lucide-react-native/icons/paw-print';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, fonts, sizes } from '@/constants/theme';
 import { useProfile } from '@/hooks/use-profile';
+import { useRefusedUploadCount } from '@/hooks/use-uploads';
+import { promptSignIn } from '@/lib/auth/sign-in-prompt';
 import { playSelectionHaptic } from '@/lib/haptics';
 import type { TabParamList } from '@/lib/navigation';
+import { ContributionsScreen } from '@/screens/contributions-screen';
 import { MapScreen } from '@/screens/map-screen';
 import { ProfileScreen } from '@/screens/profile-screen';
 import { ReportsScreen } from '@/screens/reports-screen';
@@ -36,6 +40,7 @@ export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const profile = useProfile();
+  const refusedUploadCount = useRefusedUploadCount();
   const canModerate = profile?.role === 'moderator' && !profile.isSuspended;
 
   return (
@@ -61,6 +66,22 @@ export function TabNavigator(): ReactNode {
           name="Saved"
           component={SavedScreen}
           options={createTabOptions(t('common.tabs.saved'), Bookmark)}
+        />
+        <Tab.Screen
+          name="Contributions"
+          component={ContributionsScreen}
+          options={{
+            ...createTabOptions(t('common.tabs.contributions'), PawPrint),
+            tabBarBadge: refusedUploadCount || undefined,
+            tabBarBadgeStyle: { backgroundColor: colors.error, fontFamily: fonts.bold },
+          }}
+          listeners={({ navigation }) => ({
+            tabPress: (event) => {
+              if (profile) return;
+              event.preventDefault();
+              promptSignIn('contributions', () => navigation.navigate('Contributions'));
+            },
+          })}
         />
         {canModerate && (
           <Tab.Screen

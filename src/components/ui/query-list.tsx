@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
@@ -15,6 +15,8 @@ interface QueryListProps<Item> {
   emptyState: ReactElement;
   /** Shown above a list that has items. */
   header?: ReactElement;
+  /** Items that only this device has. They come first, whatever the state of the query. */
+  localContent?: ReactElement;
   /** On a tab screen the tab bar takes the bottom inset. */
   isInTab?: boolean;
 }
@@ -26,6 +28,7 @@ export function QueryList<Item>({
   renderItem,
   emptyState,
   header,
+  localContent,
   isInTab,
 }: QueryListProps<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets();
@@ -39,18 +42,28 @@ export function QueryList<Item>({
     if (error) showErrorToast(error);
   }
 
-  function renderPlaceholder(): ReactElement {
+  function renderPlaceholder(): ReactElement | null {
     if (query.isPending) return <ListSkeleton />;
     if (query.isError) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
-    return emptyState;
+    return localContent ? null : emptyState;
   }
+
+  const itemHeader = query.data?.length ? header : null;
+  const listHeader = localContent ? (
+    <View style={styles.header}>
+      {localContent}
+      {itemHeader}
+    </View>
+  ) : (
+    itemHeader
+  );
 
   return (
     <FlatList
       data={query.data}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={query.data?.length ? header : null}
+      ListHeaderComponent={listHeader}
       ListEmptyComponent={renderPlaceholder()}
       refreshControl={
         <RefreshControl
@@ -67,4 +80,5 @@ export function QueryList<Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  header: { gap: spacing.md },
 });

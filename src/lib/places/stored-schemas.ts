@@ -50,7 +50,7 @@ export const placeSummarySchema = z.object({
   updatedAt: z.string(),
 }) satisfies z.ZodType<PlaceSummary>;
 
-const photoSchema: z.ZodType<Photo> = z.object({
+export const photoSchema: z.ZodType<Photo> = z.object({
   id: z.string(),
   placeId: z.string(),
   mediaId: z.string(),

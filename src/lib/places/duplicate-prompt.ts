@@ -1,0 +1,45 @@
+import { queryClient } from '@/lib/api/query-client';
+import type { PlaceSummary } from '@/lib/api/types';
+import { askChoice, type DialogChoice } from '@/lib/dialog';
+import { i18n } from '@/lib/i18n';
+import { formatDistance } from '@/lib/i18n/format';
+
+import { getCachedPlaces } from './place-cache';
+import { createPlaceQuery } from './queries';
+
+type DuplicateAnswer = 'same' | 'different' | 'view';
+
+async function findPlace(placeId: string): Promise<PlaceSummary | null> {
+  const cachedPlace = getCachedPlaces().find(({ id }) => id === placeId);
+  // The question can be asked without the place's title.
+  return cachedPlace ?? queryClient.fetchQuery(createPlaceQuery(placeId)).catch(() => null);
+}
+
+/** Asks about the place that the `details` of a `duplicate_place` error name. */
+export async function askIfSamePlace(
+  details: Record<string, unknown>,
+  { photoCount, canView }: { photoCount: number; canView: boolean },
+): Promise<DuplicateAnswer | null> {
+  const place = await findPlace(String(details.placeId));
+  const distance = formatDistance(Number(details.distanceM));
+  const choices: DialogChoice<DuplicateAnswer>[] = [
+    { value: 'same', label: i18n.t('contribute.duplicate.same') },
+    { value: 'different', label: i18n.t('contribute.duplicate.different'), variant: 'secondary' },
+  ];
+  if (canView) {
+    choices.push({
+      value: 'view',
+      label: i18n.t('contribute.duplicate.view'),
+      variant: 'secondary',
+    });
+  }
+  return askChoice({
+    title: i18n.t('contribute.duplicate.title'),
+    message: place
+      ? i18n.t('contribute.duplicate.message', { title: place.title, distance })
+      : i18n.t('errors.duplicate_place', { distance }),
+    notes:
+      photoCount > 0 ? [i18n.t('contribute.duplicate.photos', { count: photoCount })] : undefined,
+    choices,
+  });
+}

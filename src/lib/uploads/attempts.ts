@@ -1,0 +1,49 @@
+/** What the queue knows only in memory: a restart tries every entry at once. */
+import { create } from 'zustand';
+
+const FIRST_BACKOFF_MS = 2_000;
+const MAX_BACKOFF_MS = 5 * 60_000;
+
+export interface Backoff {
+  failureCount: number;
+  retryAt: number;
+}
+
+export interface Attempts {
+  sendingIds: string[];
+  backoffById: Record<string, Backoff | undefined>;
+}
+
+export const attemptStore = create<Attempts>(() => ({ sendingIds: [], backoffById: {} }));
+
+/** The fraction that was sent of the photo in flight. Apart, because it changes often. */
+export const progressStore = create<{ fraction: number }>(() => ({ fraction: 0 }));
+
+/** Keeps the scheduler away from the entry until `task` ends. */
+export async function markAsSending<Result>(
+  id: string,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  attemptStore.setState(({ sendingIds }) => ({ sendingIds: [...sendingIds, id] }));
+  try {
+    return await task();
+  } finally {
+    attemptStore.setState(({ sendingIds }) => ({
+      sendingIds: sendingIds.filter((sendingId) => sendingId !== id),
+    }));
+  }
+}
+
+export function increaseBackoff(id: string): void {
+  attemptStore.setState(({ backoffById }) => {
+    const failureCount = (backoffById[id]?.failureCount ?? 0) + 1;
+    const delayMs = Math.min(FIRST_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
+    return {
+      backoffById: { ...backoffById, [id]: { failureCount, retryAt: Date.now() + delayMs } },
+    };
+  });
+}
+
+export function resetBackoffs(): void {
+  attemptStore.setState({ backoffById: {} });
+}
