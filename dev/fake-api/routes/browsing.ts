@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { PlaceCluster, PlaceSummary, Schemas } from '@/lib/api/types';
 import type { Bounds } from '@/lib/geometry/bounds';
 import { isPlaceInBounds, sortByDistance } from '@/lib/places/geometry';
+import { matchesQuery } from '@/lib/search/matching';
 
 import { getViewer } from '../guards';
 import {
@@ -15,7 +16,6 @@ import {
 } from '../inputs';
 import { categorySchema } from '../place-content';
 import { toPlaceSummary } from '../responses';
-import { matchesQuery } from '../search';
 import { type PlaceRow, selectRows, type Store } from '../store';
 import { isPlaceVisible } from '../visibility';
 

@@ -2,9 +2,9 @@ import type { Hono } from 'hono';
 
 import { MAX_ZOOM } from '@/constants/map';
 import type { TileMetadata } from '@/lib/api/types';
+import { matchesQuery } from '@/lib/search/matching';
 
 import { parseQuery, searchQuerySchema } from '../inputs';
-import { matchesQuery } from '../search';
 import type { Store } from '../store';
 
 const GEOCODE_RESULT_COUNT = 8;
