@@ -18,8 +18,12 @@ const ACTION_TIMEOUT_MS = 15_000;
 const NAVIGATION_TIMEOUT_MS = 120_000;
 const LOCALE_BY_LANGUAGE = { en: 'en-GB', fr: 'fr-BE', nl: 'nl-NL' };
 const METRO_SOCKET_URL = /\/(hot|message)$/;
-// Chromium logs each refused or failed request, which tests cause on purpose.
-const NETWORK_LOG_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
+const IGNORED_ERRORS = [
+  // Chromium logs each refused or failed request, which tests cause on purpose.
+  /^(Failed to load resource|WebSocket connection to)/,
+  // The web build of react-native-svg sets this attribute for react-native-circular-progress.
+  /^Invalid DOM property .* transform-origin/,
+];
 
 /** The state of the preview's stand-ins. A position's accuracy defaults to 10 m. */
 export type DeviceChanges = Partial<Omit<DeviceState, 'position'>> & {
@@ -101,7 +105,7 @@ function collectErrors(page: Page): string[] {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !NETWORK_LOG_MESSAGE.test(message.text())) {
+    if (message.type() === 'error' && !IGNORED_ERRORS.some((error) => error.test(message.text()))) {
       errors.push(message.text());
     }
   });

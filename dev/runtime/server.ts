@@ -1,8 +1,9 @@
 /** How to run the Python server and the mail catcher, for `npm run dev` and for the harness. */
 import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
+import { join } from 'node:path';
 
 import { LOOPBACK_ADDRESS } from './ports';
-import { getPackageBinary, PROJECT_DIRECTORY, SERVER_DIRECTORY, SetupError } from './project';
+import { PROJECT_DIRECTORY, SERVER_DIRECTORY, SetupError } from './project';
 
 const DEFAULT_DATABASE_URL = 'postgresql:///kwispel_dev';
 
@@ -36,6 +37,7 @@ export function buildServerEnvironment(
   smtpPort: number,
 ): NodeJS.ProcessEnv {
   return {
+    LOG_LEVEL: 'WARNING',
     ...process.env,
     PYTHONPATH: PROJECT_DIRECTORY,
     // Without cached bytecode, importing the server takes three times as long.
@@ -63,5 +65,7 @@ export function buildGunicornArguments(host: string, port: number): string[] {
 
 export function startMailCatcher(smtpPort: number, inboxPort: number): ChildProcess {
   const options = [`--ip=${LOOPBACK_ADDRESS}`, `--smtp=${smtpPort}`, `--web=${inboxPort}`];
-  return spawn(getPackageBinary('maildev'), options, { stdio: ['ignore', 'ignore', 'inherit'] });
+  return spawn(process.execPath, [join(__dirname, 'mail-catcher.js'), ...options], {
+    stdio: ['pipe', 'ignore', 'inherit'],
+  });
 }

@@ -105,6 +105,8 @@ def copy_template(template: Template) -> Iterator[dict[str, str]]:
 @click.option("--demo-places", "has_demo_places", is_flag=True)
 @click.argument("gunicorn_arguments", nargs=-1)
 def run_temporary_server(has_demo_places: bool, gunicorn_arguments: tuple[str, ...]) -> None:
+    # The default action would skip the clean-up.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     command = [sys.executable, "-m", "gunicorn", *gunicorn_arguments]
     with (
         copy_template(Template(has_demo_places)) as environment,
