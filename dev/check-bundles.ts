@@ -1,9 +1,10 @@
 /** Exports the iOS and Android bundles, and checks their size and their modules. */
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { exportProject } from './runtime/expo';
 import { OUTPUT_DIRECTORY, runScript } from './runtime/project';
+import users from './server/data/users.json';
 
 const EXPORT_DIRECTORY = join(OUTPUT_DIRECTORY, 'bundles');
 const PLATFORMS = ['ios', 'android'] as const;
@@ -24,12 +25,17 @@ function readJson<Content>(relativePath: string): Content {
 function checkBundle(platform: Platform): string[] {
   const bundlePath = readJson<ExportMetadata>('metadata.json').fileMetadata[platform].bundle;
   const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
-  const { size } = statSync(join(EXPORT_DIRECTORY, bundlePath));
+  const bundle = readFileSync(join(EXPORT_DIRECTORY, bundlePath));
+  const size = bundle.length;
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`);
 
   const problems = sources
     .filter((source) => DEVELOPMENT_MODULE.test(source))
     .map((source) => `holds the development module ${source}`);
+  // A source map lists no JSON modules.
+  if (bundle.includes(users.password)) {
+    problems.push('holds the password of the test logins');
+  }
   if (!sources.includes(ENTRY_MODULE)) {
     problems.push(`has no source named ${ENTRY_MODULE}, so its module paths cannot be checked`);
   }
