@@ -16,7 +16,7 @@ module.exports = defineConfig([
   globalIgnores(['server/', 'var/', '**/dist/', '**/.expo/', 'src/lib/api/schema.ts']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/order': ['error', { groups: IMPORT_GROUPS, 'newlines-between': 'always' }],
       // tsc checks named and default imports, much faster.

@@ -25,7 +25,8 @@ function describeCount({ countInView, isLoading, error }: ViewportPlaces, t: TFu
   return t(error ? 'map.loadFailed' : 'map.nothingInView');
 }
 
-function describeList(props: NearbyHeaderProps, t: TFunction): string {
+function describeList(props: NearbyHeaderProps, isShort: boolean, t: TFunction): string {
+  if (isShort) return t(props.isListOpen ? 'map.byDistance' : 'map.listHint');
   if (props.isListOpen) return t(props.isAroundUser ? 'map.nearestToYou' : 'map.nearestToCenter');
   return t(props.viewportPlaces.countInView > 0 ? 'map.zoomHint' : 'map.nearestHint');
 }
@@ -47,7 +48,7 @@ export function NearbyHeader(props: NearbyHeaderProps): ReactNode {
     <View style={styles.header}>
       <Touchable aria-expanded={isListOpen} onPress={onToggleList} style={styles.summary}>
         <SingleLine variant="subtitle">{describeCount(viewportPlaces, t)}</SingleLine>
-        <SingleLine variant="caption">{describeList(props, t)}</SingleLine>
+        <SingleLine variant="caption">{describeList(props, Boolean(action), t)}</SingleLine>
       </Touchable>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>

@@ -10,7 +10,7 @@ import { offsetPosition, TILE_SIZE } from '@/lib/geometry/viewport';
 export const MAX_MARKER_COUNT = 150;
 
 const PIN_RADIUS = 40;
-const OVERVIEW_RADIUS = 56;
+const OVERVIEW_RADIUS = 46;
 const MAX_OVERVIEW_ZOOM = 9;
 /** From this zoom on, places that still overlap are spread out, so that each can be pressed. */
 const SPREAD_ZOOM = MAX_ZOOM - 1;

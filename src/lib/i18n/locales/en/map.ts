@@ -23,6 +23,8 @@ export const map = {
   loadFailed: 'Places didn’t load',
   zoomHint: 'Zoom in, or swipe up for the list',
   nearestHint: 'Swipe up for the nearest ones',
+  listHint: 'Swipe up for the list',
+  byDistance: 'By distance',
   nearestToYou: 'Nearest to you first',
   nearestToCenter: 'Nearest to the middle of the map first',
   clearFilters: 'Clear filters',

@@ -25,6 +25,8 @@ export const map: typeof en.map = {
   loadFailed: 'Les lieux n’ont pas chargé',
   zoomHint: 'Zoomez, ou glissez pour la liste',
   nearestHint: 'Glissez pour voir les plus proches',
+  listHint: 'Glissez pour la liste',
+  byDistance: 'Par distance',
   nearestToYou: 'Les plus proches de vous d’abord',
   nearestToCenter: 'Les plus proches du centre d’abord',
   clearFilters: 'Effacer les filtres',

@@ -25,6 +25,8 @@ export const map: typeof en.map = {
   loadFailed: 'Plekken laden is niet gelukt',
   zoomHint: 'Zoom in, of veeg omhoog voor de lijst',
   nearestHint: 'Veeg omhoog voor de dichtstbijzijnde',
+  listHint: 'Veeg omhoog',
+  byDistance: 'Dichtstbij eerst',
   nearestToYou: 'Dichtst bij jou eerst',
   nearestToCenter: 'Dichtst bij het midden van de kaart eerst',
   clearFilters: 'Filters wissen',
