@@ -11,6 +11,8 @@ import type { ViewportPlaces } from '@/hooks/use-viewport-places';
 import { clearFilters, filtersStore, hasActiveFilter } from '@/lib/places/filters';
 
 export const NEARBY_HEADER_HEIGHT = 58;
+/** With more places than this in view, most are in clusters. */
+const CROWDED_PLACE_COUNT = 30;
 
 interface NearbyHeaderProps {
   viewportPlaces: ViewportPlaces;
@@ -28,7 +30,9 @@ function describeCount({ countInView, isLoading, error }: ViewportPlaces, t: TFu
 function describeList(props: NearbyHeaderProps, isShort: boolean, t: TFunction): string {
   if (isShort) return t(props.isListOpen ? 'map.byDistance' : 'map.listHint');
   if (props.isListOpen) return t(props.isAroundUser ? 'map.nearestToYou' : 'map.nearestToCenter');
-  return t(props.viewportPlaces.countInView > 0 ? 'map.zoomHint' : 'map.nearestHint');
+  const { countInView } = props.viewportPlaces;
+  if (countInView === 0) return t('map.nearestHint');
+  return t(countInView > CROWDED_PLACE_COUNT ? 'map.zoomHint' : 'map.listHint');
 }
 
 function SingleLine(props: Parameters<typeof Text>[0]): ReactNode {

@@ -25,7 +25,7 @@ export const map: typeof en.map = {
   loadFailed: 'Plekken laden is niet gelukt',
   zoomHint: 'Zoom in, of veeg omhoog voor de lijst',
   nearestHint: 'Veeg omhoog voor de dichtstbijzijnde',
-  listHint: 'Veeg omhoog',
+  listHint: 'Veeg omhoog voor de lijst',
   byDistance: 'Dichtstbij eerst',
   nearestToYou: 'Dichtst bij jou eerst',
   nearestToCenter: 'Dichtst bij het midden van de kaart eerst',
