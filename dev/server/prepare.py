@@ -1,8 +1,12 @@
 """Creates, migrates and fills the database in DATABASE_URL. Repeating it changes nothing."""
 
+import sys
+
 import click
 from flask_migrate import upgrade
+from psycopg.errors import InsufficientPrivilege
 from sqlalchemy import exists, select, text
+from sqlalchemy.exc import ProgrammingError
 
 from dev.server.database import connect_to_server, create_database, get_database_url, has_database
 from dev.server.demo_map import load_demo_map
@@ -13,6 +17,15 @@ from kwispel.auth.models import User
 from kwispel.extensions import db
 from kwispel.geodata.imports.bundled import load_bundled_data
 from kwispel.places.models import Place
+
+
+def migrate_database() -> None:
+    try:
+        upgrade()
+    except ProgrammingError as error:
+        if isinstance(error.orig, InsufficientPrivilege):
+            sys.exit("The role in DATABASE_URL may not enable PostGIS: make it a superuser.")
+        raise
 
 
 def is_database_unused() -> bool:
@@ -42,7 +55,7 @@ def prepare_database(has_demo_places: bool) -> None:
             create_database(connection, database_name)
 
     with create_app().app_context():
-        upgrade()
+        migrate_database()
         load_bundled_data()
         load_demo_map()
         if is_database_unused():
