@@ -10,18 +10,25 @@ import { getProfile } from '@/lib/auth/session';
 import { finishSignInStep } from '@/lib/auth/sign-in-prompt';
 import type { RootScreenProps } from '@/lib/navigation';
 
-export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePassword'>): ReactNode {
+export function ChangePasswordScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ChangePassword'>): ReactNode {
   const { t } = useTranslation();
   // Read once, so that the form keeps its fields when the session expires or the password is set.
   const [hasPassword] = useState(() => getProfile()?.hasPassword ?? false);
+  const hasRecentSignIn = route.params?.hasRecentSignIn ?? false;
+  const asksCurrentPassword = hasPassword && !hasRecentSignIn;
+  const message = t(
+    hasRecentSignIn ? 'account.password.resetMessage' : 'account.password.firstMessage',
+  );
+
   return (
     <Screen>
       <ScreenHeader leading="back" title={t('account.fields.password')} />
       <PasswordForm
-        intro={
-          !hasPassword && <StepIntro icon={KeyRound} message={t('account.password.firstMessage')} />
-        }
-        asksCurrentPassword={hasPassword}
+        intro={!asksCurrentPassword && <StepIntro icon={KeyRound} message={message} />}
+        asksCurrentPassword={asksCurrentPassword}
         onSaved={navigation.goBack}
       />
     </Screen>

@@ -20,10 +20,12 @@ import { showSuccessToast, showWriteError } from '@/lib/toast';
 
 import { PasswordField } from './account-fields';
 
-const formSchema = z.object({
-  currentPassword: enteredPasswordSchema.optional(),
-  password: newPasswordSchema,
-});
+function createFormSchema(asksCurrentPassword: boolean) {
+  const currentPassword: z.ZodType<string | undefined, string> = asksCurrentPassword
+    ? enteredPasswordSchema
+    : z.string().transform(() => undefined);
+  return z.object({ currentPassword, password: newPasswordSchema });
+}
 
 interface PasswordFormProps {
   intro?: ReactNode;
@@ -38,8 +40,8 @@ export function PasswordForm({
 }: PasswordFormProps): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, setError, setFocus } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { currentPassword: asksCurrentPassword ? '' : undefined, password: '' },
+    resolver: zodResolver(createFormSchema(asksCurrentPassword)),
+    defaultValues: { currentPassword: '', password: '' },
   });
   const save = useMutation({ mutationFn: savePassword });
   const mail = useWrite(requestMail);

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryContainer,
   },
   circle: { padding: 10, borderRadius: radii.full, backgroundColor: colors.primaryTint },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   label: { flexShrink: 1, fontSize: 16 },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, minWidth: 0 },
 });

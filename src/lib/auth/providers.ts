@@ -9,6 +9,7 @@ import { completeSignIn } from './sign-in';
 
 export const providersQuery = queryOptions({
   queryKey: ['signInProviders'],
+  gcTime: Infinity,
   meta: { isPublic: true },
   queryFn: ({ signal }) => callApi((client) => client.GET('/auth/providers', { signal })),
 });

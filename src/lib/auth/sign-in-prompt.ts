@@ -46,14 +46,18 @@ function runActionOrAskDisplayName(): void {
   action?.();
 }
 
+function getOpenRouteNames(): string[] {
+  return navigationRef.getRootState()?.routes.map(({ name }) => name) ?? [];
+}
+
 export function isRouteOpen(routeName: keyof RootStackParamList): boolean {
-  return navigationRef.getRootState().routes.some(({ name }) => name === routeName);
+  return getOpenRouteNames().includes(routeName);
 }
 
 function closeSignInScreens(): void {
-  const { routes } = navigationRef.getRootState();
-  const firstIndex = routes.findIndex(({ name }) => SIGN_IN_ROUTE_NAMES.includes(name));
-  if (firstIndex > 0) navigationRef.dispatch(StackActions.pop(routes.length - firstIndex));
+  const routeNames = getOpenRouteNames();
+  const firstIndex = routeNames.findIndex((name) => SIGN_IN_ROUTE_NAMES.includes(name));
+  if (firstIndex > 0) navigationRef.dispatch(StackActions.pop(routeNames.length - firstIndex));
 }
 
 /** Call when a step that follows sign-in is done, such as choosing a display name. */
@@ -66,6 +70,11 @@ export function continueAfterSignIn({ needsNewPassword }: { needsNewPassword: bo
   // A mailed link can be opened after the guest has closed the prompt, and so dropped the action.
   if (!isRouteOpen('SignIn')) pendingAction = undefined;
   closeSignInScreens();
-  if (needsNewPassword) navigationRef.navigate('ResetPassword');
-  else runActionOrAskDisplayName();
+  if (!needsNewPassword) {
+    runActionOrAskDisplayName();
+  } else if (isRouteOpen('ChangePassword')) {
+    navigationRef.navigate('ChangePassword', { hasRecentSignIn: true }, { pop: true });
+  } else {
+    navigationRef.navigate('ResetPassword');
+  }
 }

@@ -12,6 +12,8 @@ import { showSuccessToast } from '@/lib/toast';
 import { getProfile, startSession } from './session';
 import { continueAfterSignIn } from './sign-in-prompt';
 
+const MAIL_LIFETIME_MS = 10 * 60_000;
+
 export type MailRequest =
   | { purpose: 'signIn' | 'passwordReset'; email: string }
   | { purpose: 'registration'; email: string; password: string; displayName: string };
@@ -26,23 +28,28 @@ export const challengeStore = create<{ challenge: MailChallenge | null }>(() => 
   challenge: null,
 }));
 
+const mailStateSchema = z.object({
+  passwordReset: z.object({ email: z.string(), expiresAt: z.number() }).nullable(),
+  usedLinkToken: z.string().nullable(),
+});
+
 // On disk, because the system may end the app while the user is in their mail app.
-const mailStateStore = createPersistedStore<{
-  passwordResetEmail: string | null;
-  usedLinkToken: string | null;
-}>({
+const mailStateStore = createPersistedStore<z.infer<typeof mailStateSchema>>({
   name: 'signInMail',
   version: 1,
-  schema: z.object({
-    passwordResetEmail: z.string().nullable(),
-    usedLinkToken: z.string().nullable(),
-  }),
-  initialState: { passwordResetEmail: null, usedLinkToken: null },
+  schema: mailStateSchema,
+  initialState: { passwordReset: null, usedLinkToken: null },
 });
+
+/** The address whose mail, if it is still valid, was requested to set a new password. */
+function getPasswordResetEmail(): string | undefined {
+  const { passwordReset } = mailStateStore.getState();
+  return passwordReset && passwordReset.expiresAt > Date.now() ? passwordReset.email : undefined;
+}
 
 export async function completeSignIn(grant: SessionGrant, needsNewPassword = false): Promise<void> {
   await startSession(grant);
-  mailStateStore.setState({ passwordResetEmail: null });
+  mailStateStore.setState({ passwordReset: null });
   const { displayName } = grant.user;
   if (displayName && !needsNewPassword) {
     showSuccessToast(i18n.t('account.signIn.welcome', { displayName }));
@@ -64,7 +71,10 @@ export async function requestMail(request: MailRequest): Promise<void> {
     const { password, displayName } = request;
     return client.POST('/auth/register', { body: { email, password, displayName, language } });
   });
-  mailStateStore.setState({ passwordResetEmail: purpose === 'passwordReset' ? email : null });
+  const expiresAt = Date.now() + MAIL_LIFETIME_MS;
+  mailStateStore.setState({
+    passwordReset: purpose === 'passwordReset' ? { email, expiresAt } : null,
+  });
   challengeStore.setState({ challenge: { challengeId, request } });
   navigationRef.navigate('MailedCode');
 }
@@ -76,11 +86,7 @@ export function discardChallenge(): void {
 export async function signInWithMailedProof(body: Schemas['Verification']): Promise<void> {
   const grant = await callApi((client) => client.POST('/auth/verify', { body }));
   if (body.token) mailStateStore.setState({ usedLinkToken: body.token });
-  const { passwordResetEmail } = mailStateStore.getState();
-  await completeSignIn(
-    grant,
-    passwordResetEmail !== null && passwordResetEmail === grant.user.email,
-  );
+  await completeSignIn(grant, getPasswordResetEmail() === grant.user.email);
 }
 
 export function isLinkUsed(linkToken: string): boolean {
@@ -89,5 +95,5 @@ export function isLinkUsed(linkToken: string): boolean {
 
 /** A member expects a link only after asking for one to set a password. */
 export function isSignInLinkExpected(): boolean {
-  return getProfile() === null || mailStateStore.getState().passwordResetEmail !== null;
+  return getProfile() === null || getPasswordResetEmail() !== undefined;
 }

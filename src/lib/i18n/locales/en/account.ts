@@ -77,7 +77,7 @@ export const account = {
   password: {
     notSet: 'Not set',
     firstMessage: 'With a password you can sign in without waiting for an email.',
-    resetMessage: 'You’re signed in. Choose a password for next time.',
+    resetMessage: 'It’s you! You can now save a new password.',
     otherDevices: 'Saving signs you out on your other devices.',
     save: 'Save password',
     saved: 'Your password is saved.',

@@ -80,7 +80,7 @@ export const account: typeof en.account = {
   password: {
     notSet: 'Aucun',
     firstMessage: 'Avec un mot de passe, plus besoin d’attendre un e-mail pour vous connecter.',
-    resetMessage: 'Votre session est ouverte. Choisissez un mot de passe pour la prochaine fois.',
+    resetMessage: 'C’est bien vous ! Vous pouvez enregistrer un nouveau mot de passe.',
     otherDevices: 'Vos autres appareils seront déconnectés.',
     save: 'Enregistrer le mot de passe',
     saved: 'Votre mot de passe est enregistré.',

@@ -79,7 +79,7 @@ export const account: typeof en.account = {
   password: {
     notSet: 'Niet ingesteld',
     firstMessage: 'Met een wachtwoord log je in zonder op een mail te wachten.',
-    resetMessage: 'Je bent ingelogd. Kies een wachtwoord voor de volgende keer.',
+    resetMessage: 'Jij bent het! Je kunt nu een nieuw wachtwoord opslaan.',
     otherDevices: 'Na het opslaan ben je op je andere apparaten uitgelogd.',
     save: 'Wachtwoord opslaan',
     saved: 'Je wachtwoord is opgeslagen.',
