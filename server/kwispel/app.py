@@ -10,6 +10,7 @@ from kwispel.config import Settings, build_flask_config
 from kwispel.error_handlers import register_error_handlers
 from kwispel.extensions import init_extensions
 from kwispel.geodata import setup as geodata
+from kwispel.logs import configure_logging, register_request_log
 from kwispel.media import setup as media
 from kwispel.moderation import setup as moderation
 from kwispel.openapi import configure_openapi
@@ -18,6 +19,7 @@ from kwispel.places import setup as places
 from kwispel.places.live_updates import start_relay
 from kwispel.profile import setup as profile
 from kwispel.rate_limits import delete_expired_counters, limiter
+from kwispel.request_hooks import register_request_hooks
 from kwispel.scheduler import get_scheduler, register_job
 
 
@@ -28,6 +30,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     )
     app.config.update(build_flask_config(settings or Settings()))
 
+    register_request_log(app)
     init_extensions(app)
     limiter.init_app(app)
     register_job(app, delete_expired_counters, timedelta(minutes=10))
@@ -37,10 +40,12 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app.register_blueprint(health.blueprint)
     for package in (auth, geodata, media, places, moderation, profile, pages):
         package.init_app(app)
+    register_request_hooks(app)
     return app
 
 
-def start_background_tasks(app: APIFlask) -> None:
+def start_worker(app: APIFlask) -> None:
     """Start what only a serving process needs, and a command or a migration must not run."""
+    configure_logging(app.config["SETTINGS"].log_level)
     start_relay(app)
     get_scheduler(app).start()

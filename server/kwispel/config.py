@@ -3,7 +3,7 @@
 from datetime import timedelta
 from email.utils import parseaddr
 from pathlib import Path
-from typing import Any
+from typing import Any, Literal
 
 from flask import current_app
 from pydantic import Field, SecretStr, field_validator
@@ -11,6 +11,13 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MAX_JSON_BODY_BYTES = 64 * 1024
 SESSION_LIFETIME = timedelta(days=90)
+# Without these, a database host that vanishes leaves its connections waiting for many minutes.
+CONNECTION_TIMEOUTS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 30_000,
+}
 
 
 class Settings(BaseSettings):
@@ -19,6 +26,8 @@ class Settings(BaseSettings):
     database_url: str = Field(pattern=r"^postgresql://")
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(pattern=r"^https?://")
+
+    database_pool_size: int = Field(default=10, gt=0)
 
     media_directory: Path = Path("var/media")
     tile_cache_directory: Path = Path("var/tiles")
@@ -39,6 +48,7 @@ class Settings(BaseSettings):
     mail_password: SecretStr | None = None
     mail_timeout_seconds: float = Field(default=10, gt=0)
 
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     trusted_proxy_hops: int = Field(default=0, ge=0)
 
     apple_client_id: str | None = None
@@ -77,15 +87,21 @@ def get_settings() -> Settings:
 def build_flask_config(settings: Settings) -> dict[str, Any]:
     return {
         "SETTINGS": settings,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "JWT_SECRET_KEY": settings.secret_key.get_secret_value(),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "JWT_ACCESS_TOKEN_EXPIRES": SESSION_LIFETIME,
+        "COMPRESS_ALGORITHM": "gzip",
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
             # Bound values hold email addresses and positions, which must stay out of the log.
             "hide_parameters": True,
             "pool_pre_ping": True,
+            "pool_size": settings.database_pool_size,
+            # Room for the scheduler's jobs, each of which takes two connections.
+            "max_overflow": 5,
+            # Below the app's request timeout of 15 s, so that overload is answered with a 503.
+            "pool_timeout": 10,
             # JIT compilation takes longer than any of this server's queries.
-            "connect_args": {"options": "-c jit=off -c timezone=UTC", "connect_timeout": 5},
+            "connect_args": {"options": "-c jit=off -c timezone=UTC", **CONNECTION_TIMEOUTS},
         },
     }

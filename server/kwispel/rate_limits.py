@@ -84,6 +84,8 @@ class DatabaseStorage(Storage):
 
 
 limiter = Limiter(get_remote_address, storage_uri="database://")
+# Services charge their limits themselves, so the search for a route's limits is skipped.
+limiter.request_filter(lambda: True)
 
 
 @dataclass(frozen=True)

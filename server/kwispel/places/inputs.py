@@ -4,7 +4,7 @@ from typing import Annotated, NamedTuple
 from uuid import UUID, uuid4
 
 from apiflask.fields import UploadFile
-from pydantic import AfterValidator, BeforeValidator, Field, WithJsonSchema
+from pydantic import AfterValidator, BeforeValidator, ConfigDict, Field, WithJsonSchema
 
 from kwispel.media.images import ImageSize
 from kwispel.places.enums import Category, LeashRule, VenueType
@@ -95,11 +95,13 @@ CommaSeparated = BeforeValidator(split_at_commas)
 class PlaceFilters(RequestModel):
     """Each filter that is set narrows the result."""
 
+    model_config = ConfigDict(frozen=True)
+
     categories: Annotated[
-        list[Category],
+        frozenset[Category],
         CommaSeparated,
         WithJsonSchema({"type": "string", "examples": ["dog_beach,water_point"]}),
-    ] = Field(default_factory=list)
+    ] = Field(default_factory=frozenset)
     verified: bool = False
     fenced: bool = False
     swimming_water: bool = False
@@ -115,8 +117,9 @@ class ViewportQuery(PlaceFilters):
     ] = Field(description="west,south,east,north")
 
 
-class NearbyQuery(PlaceFilters, Position):
-    pass
+class NearbyQuery(PlaceFilters):
+    lat: Latitude
+    lon: Longitude
 
 
 class PlaceSearchQuery(RequestModel):

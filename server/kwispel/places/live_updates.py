@@ -10,15 +10,10 @@ import psycopg
 from flask import Flask
 from flask_socketio import SocketIO
 
+from kwispel.config import CONNECTION_TIMEOUTS
+
 EVENT_NAME = "place_changed"
 RECONNECT_DELAY_SECONDS = 1
-# The listener only reads, so without keepalives it would never notice a vanished server.
-CONNECTION_PARAMETERS = {
-    "connect_timeout": 5,
-    "keepalives_idle": 15,
-    "keepalives_interval": 5,
-    "keepalives_count": 3,
-}
 
 logger = logging.getLogger(__name__)
 
@@ -58,7 +53,6 @@ def relay_forever(socketio: SocketIO, database_url: str) -> None:
 
 
 def open_listener(database_url: str) -> psycopg.Connection:
-    conninfo = psycopg.conninfo.make_conninfo(database_url, **CONNECTION_PARAMETERS)
-    connection = psycopg.connect(conninfo, autocommit=True)
+    connection = psycopg.connect(database_url, autocommit=True, **CONNECTION_TIMEOUTS)
     connection.execute(f"LISTEN {EVENT_NAME}")
     return connection

@@ -19,6 +19,11 @@ CELLS_PER_DEGREE = 1_000_000
 VERIFICATION_THRESHOLD = 3
 
 
+def build_title_key(title: str) -> str:
+    """Fold `title` and drop its spaces, so that "annas" finds "Anna's"."""
+    return fold_text(title).replace(" ", "")
+
+
 class Hideable:
     """Content that a moderator can hide. Its other state is kept, so unhiding restores it."""
 
@@ -144,8 +149,7 @@ class Place(Hideable, Model):
 
     @validates("title")
     def update_title_key(self, _attribute_name: str, title: str) -> str:
-        # Without spaces, so that "annas" finds "Anna's".
-        self.title_key = fold_text(title).replace(" ", "")
+        self.title_key = build_title_key(title)
         return title
 
 

@@ -17,9 +17,10 @@ MEDIA_CACHE_LIFETIME = timedelta(hours=1)
 blueprint = APIBlueprint("photos", __name__)
 
 
-@blueprint.before_request
-def allow_large_body() -> None:
-    request.max_content_length = MAX_FILE_BYTES + MAX_JSON_BODY_BYTES
+@blueprint.before_app_request
+def allow_large_upload() -> None:
+    if request.endpoint == "photos.add_photo":
+        request.max_content_length = MAX_FILE_BYTES + MAX_JSON_BODY_BYTES
 
 
 @blueprint.post("/places/<uuid:place_id>/photos")

@@ -1,10 +1,11 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
+from flask import Response
 
 from kwispel.auth.guards import get_viewer, lock_contributor, token_auth
 from kwispel.openapi import describe_repeat_response
-from kwispel.places import browsing, editing, feedback
+from kwispel.places import browsing, editing, feedback, viewport
 from kwispel.places.inputs import (
     DevicePosition,
     NearbyQuery,
@@ -26,9 +27,9 @@ allow_guests = blueprint.auth_required(token_auth, optional=True)  # type: ignor
 @allow_guests
 @blueprint.input(ViewportQuery, location="query", arg_name="query")
 @blueprint.output(ViewportContent)
-def get_viewport(query: ViewportQuery) -> ViewportContent:
+def get_viewport(query: ViewportQuery) -> Response:
     """List the places in a viewport, or clusters when there are more than 300."""
-    return browsing.find_viewport_content(query, get_viewer())
+    return Response(viewport.render_viewport(query, get_viewer()), mimetype="application/json")
 
 
 @blueprint.get("/nearby")

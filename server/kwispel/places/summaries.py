@@ -14,44 +14,46 @@ from kwispel.places import schemas
 from kwispel.places.enums import GeometryType, PlaceStatus
 from kwispel.places.models import Confirmation, Photo, Place, Rating
 from kwispel.places.schemas import PlaceDetail, PlaceSummary
-from kwispel.places.visibility import can_open_place, is_photo_visible, is_place_visible
+from kwispel.places.visibility import Viewer, can_open_place, is_photo_visible, is_place_visible
 
 CENTROID = func.json_build_object("lat", Place.lat, "lon", Place.lon)
 IS_POINT = Place.polygon.is_(None)
-DERIVED_COLUMNS = [
-    case((IS_POINT, GeometryType.POINT.value), else_=GeometryType.POLYGON.value).label(
-        "geometry_type"
-    ),
-    case((IS_POINT, CENTROID)).label("point"),
-    CENTROID.label("centroid"),
-    case(
+TIME_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
+# The fields of PlaceSummary that are not simply the column of the same name.
+DERIVED_FIELDS = {
+    "geometry_type": case((IS_POINT, GeometryType.POINT.value), else_=GeometryType.POLYGON.value),
+    "point": case((IS_POINT, CENTROID)),
+    "centroid": CENTROID,
+    "status": case(
         (Place.hidden_at.is_not(None), PlaceStatus.HIDDEN.value),
         (Place.is_verified, PlaceStatus.VERIFIED.value),
         else_=PlaceStatus.UNVERIFIED.value,
-    ).label("status"),
-    # Rounding a numeric sends a half upwards, so that 4.25 becomes 4.3.
-    func.round(cast(Place.rating_sum, Numeric) / func.nullif(Place.rating_count, 0), 1).label(
-        "rating_average"
     ),
-]
-STORED_COLUMNS = [
-    column
-    for column in Place.__table__.columns
-    if column.name in PlaceSummary.model_fields and column.name != "centroid"
+    # Rounding a numeric sends a half upwards, so that 4.25 becomes 4.3.
+    "rating_average": func.round(
+        cast(Place.rating_sum, Numeric) / func.nullif(Place.rating_count, 0), 1
+    ),
+    "created_at": func.to_char(Place.created_at, TIME_FORMAT),
+    "updated_at": func.to_char(Place.updated_at, TIME_FORMAT),
+}
+SUMMARY_COLUMNS = [
+    (DERIVED_FIELDS[name] if name in DERIVED_FIELDS else getattr(Place, name)).label(field.alias)
+    for name, field in PlaceSummary.model_fields.items()
+    if name != "thumbnail_media_id"
 ]
 SUMMARY_LIST = TypeAdapter(list[PlaceSummary])
 
 
-def select_summaries(viewer: User | None) -> Select[Any]:
+def select_summaries(viewer: Viewer | None) -> Select[Any]:
+    """Select rows that PostgreSQL's `to_json` turns into the JSON of PlaceSummary."""
     thumbnail_media_id = (
         select(Photo.media_id)
         .where(Photo.place_id == Place.id, Photo.hidden_at.is_(None), is_photo_visible(viewer))
         .order_by(Photo.created_at)
         .limit(1)
         .scalar_subquery()
-        .label("thumbnail_media_id")
     )
-    return select(*STORED_COLUMNS, *DERIVED_COLUMNS, thumbnail_media_id)
+    return select(*SUMMARY_COLUMNS, thumbnail_media_id.label("thumbnailMediaId"))
 
 
 def list_places(

@@ -4,7 +4,8 @@ A hidden item is visible to its author and to moderators. A member who has block
 neither their photos nor their unverified places.
 """
 
-from typing import Any
+from typing import Any, NamedTuple
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, or_, select, true
 from sqlalchemy.orm import InstrumentedAttribute
@@ -13,11 +14,22 @@ from kwispel.auth.models import Block, User
 from kwispel.places.models import Photo, Place
 
 
-def can_moderate(viewer: User | None) -> bool:
+class ViewerKey(NamedTuple):
+    """All that the rule reads of a user, in a form that can key a cache."""
+
+    id: UUID
+    is_moderator: bool
+    is_suspended: bool
+
+
+Viewer = User | ViewerKey
+
+
+def can_moderate(viewer: Viewer | None) -> bool:
     return viewer is not None and viewer.is_moderator and not viewer.is_suspended
 
 
-def is_place_visible(viewer: User | None) -> ColumnElement[bool]:
+def is_place_visible(viewer: Viewer | None) -> ColumnElement[bool]:
     if viewer is None:
         return Place.hidden_at.is_(None)
     return and_(
@@ -26,7 +38,7 @@ def is_place_visible(viewer: User | None) -> ColumnElement[bool]:
     )
 
 
-def is_photo_visible(viewer: User | None) -> ColumnElement[bool]:
+def is_photo_visible(viewer: Viewer | None) -> ColumnElement[bool]:
     """The condition on the photo itself. Its place must be visible as well."""
     if viewer is None:
         return Photo.hidden_at.is_(None)
@@ -36,19 +48,19 @@ def is_photo_visible(viewer: User | None) -> ColumnElement[bool]:
     )
 
 
-def can_open_place(viewer: User | None) -> ColumnElement[bool]:
+def can_open_place(viewer: Viewer | None) -> ColumnElement[bool]:
     """For reads by id, which a moderator's own blocks must not keep from judging a report."""
     return true() if can_moderate(viewer) else is_place_visible(viewer)
 
 
-def can_open_photo(viewer: User | None) -> ColumnElement[bool]:
+def can_open_photo(viewer: Viewer | None) -> ColumnElement[bool]:
     """Like `can_open_place`, for a query that joins the photo's place."""
     return true() if can_moderate(viewer) else is_photo_visible(viewer) & is_place_visible(viewer)
 
 
-def can_see_hidden(viewer: User, owner_id: InstrumentedAttribute[Any]) -> ColumnElement[bool]:
+def can_see_hidden(viewer: Viewer, owner_id: InstrumentedAttribute[Any]) -> ColumnElement[bool]:
     return true() if can_moderate(viewer) else owner_id == viewer.id
 
 
-def is_blocked(viewer: User, owner_id: InstrumentedAttribute[Any]) -> ColumnElement[bool]:
+def is_blocked(viewer: Viewer, owner_id: InstrumentedAttribute[Any]) -> ColumnElement[bool]:
     return owner_id.in_(select(Block.blocked_id).where(Block.blocker_id == viewer.id))

@@ -2,7 +2,7 @@
 
 import pytest
 
-from kwispel.places import browsing
+from kwispel.places import viewport
 from tests.support.places import UTRECHT, build_place_body, create_photo, create_place
 from tests.support.reports import hide_target
 
@@ -58,7 +58,7 @@ def test_hidden_photo_is_absent_from_every_read_route(app, other_client, moderat
 
 
 def test_hidden_place_is_absent_from_cluster_counts(other_client, moderator_client, monkeypatch):
-    monkeypatch.setattr(browsing, "MAX_VIEWPORT_PLACE_COUNT", 1)
+    monkeypatch.setattr(viewport, "MAX_PLACE_COUNT", 1)
     places = [create_place() for _ in range(3)]
 
     hide_target(moderator_client, places[0])

@@ -9,7 +9,13 @@ from kwispel.extensions import db
 from kwispel.places.enums import ReportReason
 from kwispel.places.live_updates import open_listener
 from tests.support.concurrency import wait_until
-from tests.support.gunicorn import EventSocket, build_environment, run_gunicorn
+from tests.support.gunicorn import (
+    LISTENERS,
+    EventSocket,
+    build_environment,
+    count_listeners,
+    run_gunicorn,
+)
 from tests.support.places import (
     UTRECHT,
     build_place_body,
@@ -21,7 +27,6 @@ from tests.support.places import (
 from tests.support.users import create_client
 
 WORKER_COUNT = 2
-LISTENERS = "pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN %'"
 
 
 def collect_notifications(settings, change):
@@ -95,8 +100,7 @@ def test_hidden_place_announces_nothing(settings):
 
 
 def is_every_worker_listening():
-    db.session.rollback()
-    return db.session.scalar(text(f"SELECT count(*) FROM {LISTENERS}")) == WORKER_COUNT
+    return count_listeners() == WORKER_COUNT
 
 
 class TestUnderGunicorn:

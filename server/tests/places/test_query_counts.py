@@ -13,7 +13,7 @@ def count_queries(client, url):
 @pytest.mark.parametrize(
     ("url", "expected_count"),
     [
-        ("/places?bbox=5,52,6,53", 2),
+        ("/places?bbox=5,52,6,53", 1),
         ("/places/nearby?lat=52&lon=5", 1),
         ("/places/search?q=kraan", 1),
     ],

@@ -2,7 +2,6 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from kwispel.places import browsing
 from tests.support.places import (
     UTRECHT,
     build_rectangle,
@@ -28,7 +27,7 @@ def count_clustered(viewport):
 
 @pytest.fixture
 def always_cluster(monkeypatch):
-    monkeypatch.setattr(browsing, "MAX_VIEWPORT_PLACE_COUNT", 0)
+    monkeypatch.setattr("kwispel.places.viewport.MAX_PLACE_COUNT", 0)
 
 
 def test_viewport_holds_only_the_places_inside_it(guest_client):
@@ -84,7 +83,7 @@ def test_clusters_count_exactly_the_places_that_a_list_would_hold(guest_client, 
         bbox = format_bbox(south_west, offset_position(south_west, height_m, width_m))
         listed_count = len(get_viewport(guest_client, bbox)["places"])
         with pytest.MonkeyPatch.context() as monkeypatch:
-            monkeypatch.setattr(browsing, "MAX_VIEWPORT_PLACE_COUNT", 0)
+            monkeypatch.setattr("kwispel.places.viewport.MAX_PLACE_COUNT", 0)
             assert count_clustered(get_viewport(guest_client, bbox)) == listed_count
 
     check_viewport()

@@ -3,7 +3,7 @@ import pytest
 from kwispel.auth.models import Block, Role
 from kwispel.extensions import db
 from kwispel.models import get_current_time
-from kwispel.places import browsing
+from kwispel.places import viewport
 from tests.support.places import UTRECHT, build_place_body, create_photo, create_place
 from tests.support.users import create_client, create_user
 
@@ -16,7 +16,7 @@ def is_in_viewport(client, _photo):
 
 def is_in_cluster(client, _photo):
     with pytest.MonkeyPatch.context() as monkeypatch:
-        monkeypatch.setattr(browsing, "MAX_VIEWPORT_PLACE_COUNT", 0)
+        monkeypatch.setattr(viewport, "MAX_PLACE_COUNT", 0)
         return bool(client.get(VIEWPORT_URL).json["clusters"])
 
 

@@ -11,9 +11,13 @@ from pathlib import Path
 
 import requests
 import websocket
+from sqlalchemy import text
+
+from kwispel.extensions import db
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 TIMEOUT_SECONDS = 60
+LISTENERS = "pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN %'"
 
 
 @dataclass(frozen=True)
@@ -32,6 +36,7 @@ def build_environment(settings):
         "MAIL_SERVER": settings.mail_server,
         "MAIL_PORT": str(settings.mail_port),
         "MAIL_USE_TLS": str(settings.mail_use_tls),
+        "LOG_LEVEL": "WARNING",
     }
 
 
@@ -53,6 +58,13 @@ def run_gunicorn(environment, worker_count=2, log_file=None):
     finally:
         process.terminate()
         process.wait()
+
+
+def count_listeners():
+    """Return the number of workers that are ready to relay events."""
+    # A transaction keeps its first view of pg_stat_activity.
+    db.session.rollback()
+    return db.session.scalar(text(f"SELECT count(*) FROM {LISTENERS}"))
 
 
 class EventSocket:

@@ -28,3 +28,13 @@ def run_s3_server(settings):
         yield s3_settings
     finally:
         server.stop()
+
+
+def build_s3_environment(settings):
+    return {
+        "S3_BUCKET": settings.s3_bucket,
+        "S3_ENDPOINT_URL": settings.s3_endpoint_url,
+        "S3_REGION": settings.s3_region,
+        "S3_ACCESS_KEY_ID": settings.s3_access_key_id,
+        "S3_SECRET_ACCESS_KEY": settings.s3_secret_access_key.get_secret_value(),
+    }

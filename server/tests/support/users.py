@@ -32,3 +32,8 @@ def create_client(user=None):
         client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {create_session_token(user)}"
         db.session.commit()
     return client
+
+
+def create_auth_headers(user):
+    """Return the headers of a new session of `user`, for a client other than Flask's."""
+    return {"Authorization": create_client(user).environ_base["HTTP_AUTHORIZATION"]}
