@@ -22,10 +22,10 @@ def get_open_report(report_id: UUID) -> Report:
     return report
 
 
-def close_reports(report_id: UUID, state: ReportState, moderator: User) -> Report:
+def close_reports(report_id: UUID, state: ReportState) -> Report:
     """Lock the target of `report_id`, and give every open report on it `state`."""
     report = get_open_report(report_id)
-    target = lock_target(report.target_type, report.target_id, moderator)
+    target = lock_target(report.target_type, report.target_id)
     # Another moderator may have closed the report while this one waited for the lock.
     report = get_open_report(report_id)
     open_reports = update(Report).filter_by(state=ReportState.OPEN, **get_reference_columns(target))
@@ -34,7 +34,7 @@ def close_reports(report_id: UUID, state: ReportState, moderator: User) -> Repor
 
 
 def hide_reported_target(report_id: UUID, moderator: User) -> Report:
-    report = close_reports(report_id, ReportState.RESOLVED, moderator)
+    report = close_reports(report_id, ReportState.RESOLVED)
     report.target.hide(report.reason)
     record_decision(DecisionKind.HIDE, report.target, moderator)
     db.session.commit()
@@ -42,14 +42,14 @@ def hide_reported_target(report_id: UUID, moderator: User) -> Report:
 
 
 def dismiss_reports(report_id: UUID, moderator: User) -> Report:
-    report = close_reports(report_id, ReportState.DISMISSED, moderator)
+    report = close_reports(report_id, ReportState.DISMISSED)
     record_decision(DecisionKind.DISMISS, report.target, moderator)
     db.session.commit()
     return report
 
 
 def unhide_target(target_type: TargetType, target_id: UUID, moderator: User) -> None:
-    target = lock_target(target_type, target_id, moderator)
+    target = lock_target(target_type, target_id)
     if target.hidden:
         target.unhide()
         record_decision(DecisionKind.UNHIDE, target, moderator)

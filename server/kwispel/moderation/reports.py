@@ -9,7 +9,7 @@ from kwispel.extensions import db
 from kwispel.moderation import schemas
 from kwispel.moderation.models import Report, ReportState
 from kwispel.moderation.schemas import NewReport, QueuedReport
-from kwispel.moderation.targets import build_preview, get_reference_columns, lock_target
+from kwispel.moderation.targets import build_preview, get_place, get_reference_columns, lock_target
 from kwispel.places.enums import ReportReason
 from kwispel.places.models import Place
 from kwispel.rate_limits import RateLimit
@@ -22,8 +22,9 @@ MAX_QUEUE_LENGTH = 500
 
 def submit_report(new_report: NewReport, user: User) -> tuple[Report, bool]:
     """Store the report and tell whether it is new. A repeat replaces the user's open report."""
-    target = lock_target(new_report.target_type, new_report.target_id, user)
-    if target.hidden:
+    target = lock_target(new_report.target_type, new_report.target_id)
+    # Blocks are not applied: a member often blocks an abuser first and reports afterwards.
+    if target.hidden or get_place(target).hidden:
         raise NotFoundError(new_report.target_type, target.id)
 
     key_columns = {"user_id": user.id, "state": ReportState.OPEN, **get_reference_columns(target)}

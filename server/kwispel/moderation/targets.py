@@ -4,28 +4,29 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from kwispel.auth.models import User
 from kwispel.errors import NotFoundError
 from kwispel.extensions import db
 from kwispel.moderation.models import TargetType
 from kwispel.moderation.schemas import ModerationTarget
-from kwispel.places.locking import lock_place
+from kwispel.places.locking import lock_places
 from kwispel.places.models import Photo, Place
 
 
-def lock_target(target_type: TargetType, target_id: UUID, viewer: User) -> Place | Photo:
-    """Lock the place, and for a photo then also the photo. Blocking its uploader is no obstacle."""
+def lock_target(target_type: TargetType, target_id: UUID) -> Place | Photo:
+    """Lock the target's place, which every write to one of its photos locks too."""
+    target: Place | Photo | None
     if target_type == TargetType.PLACE:
-        return lock_place(target_id, viewer)
-    place_id = db.session.scalar(select(Photo.place_id).filter_by(id=target_id))
-    if place_id is not None:
-        lock_place(place_id, viewer)
-    photo = db.session.get(
-        Photo, target_id, with_for_update={"key_share": True, "of": Photo}, populate_existing=True
-    )
-    if photo is None:
-        raise NotFoundError("photo", target_id)
-    return photo
+        target = next(iter(lock_places(Place.id == target_id)), None)
+    else:
+        lock_places(Place.id.in_(select(Photo.place_id).filter_by(id=target_id)))
+        target = db.session.get(Photo, target_id, populate_existing=True)
+    if target is None:
+        raise NotFoundError(target_type, target_id)
+    return target
+
+
+def get_place(target: Place | Photo) -> Place:
+    return target.place if isinstance(target, Photo) else target
 
 
 def get_reference_columns(target: Place | Photo) -> dict[str, UUID | None]:
@@ -36,7 +37,8 @@ def get_reference_columns(target: Place | Photo) -> dict[str, UUID | None]:
 
 
 def build_preview(target: Place | Photo) -> ModerationTarget:
-    photo, place = (target, target.place) if isinstance(target, Photo) else (None, target)
+    place = get_place(target)
+    photo = target if isinstance(target, Photo) else None
     author = photo.uploader if photo else place.author
     return ModerationTarget(
         type=TargetType.PHOTO if photo else TargetType.PLACE,

@@ -87,6 +87,13 @@ def test_photo_of_a_hidden_place_cannot_be_reported(member_client):
     assert post_report(member_client, photo).status_code == 404
 
 
+def test_member_can_report_after_blocking_the_author(member_client):
+    place = create_place()
+    member_client.put(f"/me/blocks/{place.author_id}")
+
+    assert post_report(member_client, place).status_code == 201
+
+
 @pytest.mark.parametrize("fields", [{"reason": "boring"}, {"note": "x" * 501}, {"targetId": "1"}])
 def test_invalid_report_is_refused(member_client, fields):
     response = post_report(member_client, create_place(), **fields)

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_STYLES } from '@/constants/categories';
@@ -16,7 +16,7 @@ interface CategoryTileProps {
 }
 
 /** A category's icon on its tint. */
-export function CategoryTile({
+export const CategoryTile = memo(function CategoryTile({
   category,
   size = 64,
   isRound,
@@ -38,7 +38,7 @@ export function CategoryTile({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },

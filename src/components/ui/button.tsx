@@ -44,7 +44,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       rippleColor={colors.ripple}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[styles.button, { backgroundColor: fill, borderColor: border }, style]}
     >
       <View style={styles.content}>
