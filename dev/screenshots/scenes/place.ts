@@ -1,12 +1,15 @@
 import type { Device } from '../../harness/device';
 import { createMember, signInAs } from '../../harness/members';
+import { expandPlaceSheet, getPlaceSheet, waitForPlaceSheet } from '../../harness/place-sheet';
 import {
   addPhoto,
   createPlace,
   createZone,
   findDemoPlaceId,
+  getPlace,
   offsetPosition,
 } from '../../harness/places';
+import { pressButton } from '../../harness/sign-in';
 import type { Scenes } from '../scene';
 
 const PLACE_URL = /\/places\/[0-9a-f-]{36}$/;
@@ -16,15 +19,6 @@ const LONGEST_DESCRIPTION = 'Ruim veld met een dubbele poort en veel schaduw. '.
 
 function getDemoPath(title: string): string {
   return `/p/${findDemoPlaceId(title)}`;
-}
-
-function pressButton({ page }: Device, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function expandSheet(device: Device): Promise<void> {
-  await pressButton(device, device.t('place.expand'));
-  await device.page.getByRole('button', { name: device.t('place.collapse') }).waitFor();
 }
 
 function scrollToButton({ page }: Device, name: string): Promise<void> {
@@ -37,9 +31,9 @@ export const scenes: Scenes = {
     const device = await openDevice({ member, path: getDemoPath('Hondenweide Sint Pieter') });
     const { page, t } = device;
     await capture('peek');
-    await expandSheet(device);
+    await expandPlaceSheet(device);
     await capture('expanded');
-    await pressButton(device, t('place.confirm.action'));
+    await pressButton(device, 'place.confirm.action');
     await page.getByText(t('place.confirm.thanks')).waitFor();
     await capture('verified');
     await page.getByRole('radio', { name: t('place.rating.stars', { count: 4 }) }).click();
@@ -52,8 +46,8 @@ export const scenes: Scenes = {
     const member = await createMember(server);
     const position = offsetPosition(place.centroid, 5000, 0);
     const device = await openDevice({ member, position, path: `/p/${place.id}` });
-    const confirm = () => pressButton(device, device.t('place.confirm.action'));
-    await expandSheet(device);
+    const confirm = () => pressButton(device, 'place.confirm.action');
+    await expandPlaceSheet(device);
     await confirm();
     await capture('too-far');
     await device.setState({ position: { ...position, accuracyM: 2000 } });
@@ -62,7 +56,7 @@ export const scenes: Scenes = {
     await device.setState({ permission: 'denied' });
     await confirm();
     await capture('location-denied');
-    await pressButton(device, device.t('common.cancel'));
+    await pressButton(device, 'common.cancel');
     await device.setState({ isOnline: false });
     await capture('offline');
   },
@@ -70,17 +64,17 @@ export const scenes: Scenes = {
   async author({ server, openDevice, capture }) {
     const member = await signInAs(server, 'member');
     const device = await openDevice({ member, path: getDemoPath('Losloopveld bij het fort') });
-    await expandSheet(device);
+    await expandPlaceSheet(device);
     await capture('own');
-    await pressButton(device, device.t('common.delete'));
+    await pressButton(device, 'common.delete');
     await capture('delete');
     await device.restart(getDemoPath('Buitenkraan Mergelweg'));
-    await expandSheet(device);
+    await expandPlaceSheet(device);
     await capture('hidden');
   },
 
   async venue({ openDevice }) {
-    await expandSheet(await openDevice({ path: getDemoPath('Café Sjiek de Poot') }));
+    await expandPlaceSheet(await openDevice({ path: getDemoPath('Café Sjiek de Poot') }));
   },
 
   async longestText({ server, openDevice, capture }) {
@@ -96,7 +90,7 @@ export const scenes: Scenes = {
     });
     const device = await openDevice({ path: `/p/${place.id}` });
     await capture('peek');
-    await expandSheet(device);
+    await expandPlaceSheet(device);
     await scrollToButton(device, device.t('place.report'));
     await capture('end');
   },
@@ -106,7 +100,7 @@ export const scenes: Scenes = {
     await capture('gone');
     await device.page.route(PLACE_URL, (route) => route.fulfill({ status: 500 }));
     await device.restart(`/p/${UNKNOWN_PLACE_ID}`);
-    await device.page.getByText(device.t('common.retry')).waitFor();
+    await getPlaceSheet(device).getByText(device.t('common.retry')).waitFor();
     await capture('error');
     await device.restart(getDemoPath('Hondenweide Sint Pieter'));
     await device.page.getByText(device.t('place.notice.outdated')).waitFor();
@@ -118,18 +112,18 @@ export const scenes: Scenes = {
 
   async viewer({ server, openDevice, capture }) {
     const member = await createMember(server, { displayName: 'Lotte' });
-    const path = getDemoPath('Losloopveld bij het fort');
-    await addPhoto(member, { id: findDemoPlaceId('Losloopveld bij het fort') });
-    const device = await openDevice({ member, path });
+    const place = await getPlace(member.api, findDemoPlaceId('Losloopveld bij het fort'));
+    await addPhoto(member, place);
+    const device = await openDevice({ member, path: `/p/${place.id}` });
     const { page, t } = device;
-    await expandSheet(device);
+    await expandPlaceSheet(device);
     await page.getByRole('button', { name: /Lotte/ }).click();
     await capture('own');
-    await pressButton(device, t('place.photo.delete'));
+    await pressButton(device, 'place.photo.delete');
     await capture('delete');
-    await pressButton(device, t('common.delete'));
+    await pressButton(device, 'common.delete');
     await page.getByRole('button', { name: t('place.photo.report') }).waitFor();
-    await pressButton(device, t('place.photo.previous'));
+    await pressButton(device, 'place.photo.previous');
     await capture('other');
     await page.getByTestId('photo-pager').dblclick();
     await capture('zoomed');
@@ -143,10 +137,11 @@ export const scenes: Scenes = {
     await capture('empty');
     for (const title of ['Café Sjiek de Poot', 'Jekerpark', 'Hondenweide Sint Pieter']) {
       await device.restart(getDemoPath(title));
-      await pressButton(device, t('place.saved.save'));
+      await waitForPlaceSheet(device);
+      await pressButton(device, 'place.saved.save');
     }
     await capture('bookmark');
-    await pressButton(device, t('common.close'));
+    await pressButton(device, 'common.close');
     await openSavedTab();
     await capture('list');
     await device.setState({ isOnline: false });

@@ -69,7 +69,7 @@ function AddTile({
     <Touchable
       aria-label={t('place.photo.add')}
       onPress={add}
-      style={[styles.addTile, isWide && styles.wide]}
+      style={[styles.addTile, isWide ? styles.wide : styles.narrow]}
     >
       <ImagePlus size={22} color={colors.textCaption} />
       <Text variant="caption" isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -88,7 +88,6 @@ interface PhotoStripProps {
 
 /** The Add tile stays outside the list, so that it is in reach however many photos there are. */
 export function PhotoStrip({ place, photos, canAdd }: PhotoStripProps): ReactNode {
-  const { t } = useTranslation();
   const waitingPhotos = useWaitingPhotos(place.id);
   const photoCount = (photos?.length ?? 0) + waitingPhotos.length;
   const coverId = photos ? null : place.thumbnailMediaId;
@@ -160,5 +159,6 @@ const styles = StyleSheet.create({
     borderColor: colors.textCaption,
     borderRadius: radii.control,
   },
+  narrow: { maxWidth: PHOTO_STRIP_HEIGHT },
   wide: { minHeight: 56, flexDirection: 'row', gap: spacing.sm },
 });

@@ -15,11 +15,7 @@ const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
 
 /** `x` and `y` move the photo's centre away from the frame's centre. */
-interface Zoom {
-  scale: number;
-  x: number;
-  y: number;
-}
+type Zoom = Record<'scale' | 'x' | 'y', number>;
 
 const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 

@@ -3,7 +3,13 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, ErrorState } from '@/components/ui/list-states';
@@ -99,9 +105,14 @@ function CloseButton({ onPress }: { onPress: () => void }): ReactNode {
 export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const peekHeight = usePlaceSheetPeekHeight();
-  const snapPoints = useMemo(() => [peekHeight, '100%'], [peekHeight]);
+  const [expandedHeight, setExpandedHeight] = useState(peekHeight + sizes.control);
+  const snapPoints = useMemo(() => [peekHeight, expandedHeight], [peekHeight, expandedHeight]);
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
+
+  // The sheet only grows, or its buttons would move with every message that comes and goes.
+  const fitContent = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setExpandedHeight((height) => Math.max(height, SHEET_HANDLE_HEIGHT + Math.ceil(layout.height)));
 
   // The sheet calls `onClose` once it has slid away.
   const slideAway = useCallback(() => sheetRef.current?.close(), []);
@@ -127,7 +138,10 @@ export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
           onPress={() => sheetRef.current?.snapToIndex(isExpanded ? PEEK_INDEX : EXPANDED_INDEX)}
         />
         <BottomSheetScrollView>
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <View
+            onLayout={fitContent}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
             <SheetBody placeId={placeId} onClose={slideAway} onDeleted={onClose} />
             <CloseButton onPress={slideAway} />
           </View>

@@ -27,9 +27,9 @@ export const place = {
   confirm: {
     action: 'Confirm',
     progress: '{{count}} of {{required}} confirmations',
-    verified_zero: 'Confirmed by dog owners',
-    verified_one: 'Confirmed by {{count}} dog owner',
-    verified_other: 'Confirmed by {{count}} dog owners',
+    verified_zero: 'Verified',
+    verified_one: '{{count}} confirmation',
+    verified_other: '{{count}} confirmations',
     invitation: 'Are you here? Tell others it’s real.',
     thanks: 'You confirmed this place. Thank you!',
     offline: 'You need a connection to confirm.',

@@ -29,9 +29,9 @@ export const place: typeof en.place = {
   confirm: {
     action: 'Confirmer',
     progress: 'Confirmations : {{count}} sur {{required}}',
-    verified_zero: 'Confirmé par des maîtres',
-    verified_one: 'Confirmé par {{count}} maître',
-    verified_other: 'Confirmé par {{count}} maîtres',
+    verified_zero: 'Vérifié',
+    verified_one: '{{count}} confirmation',
+    verified_other: '{{count}} confirmations',
     invitation: 'Vous y êtes ? Dites aux autres qu’il existe.',
     thanks: 'Vous avez confirmé ce lieu. Merci !',
     offline: 'Il faut une connexion pour confirmer.',

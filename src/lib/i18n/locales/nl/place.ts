@@ -29,9 +29,9 @@ export const place: typeof en.place = {
   confirm: {
     action: 'Bevestig',
     progress: '{{count}} van {{required}} bevestigingen',
-    verified_zero: 'Bevestigd door baasjes',
-    verified_one: 'Bevestigd door {{count}} baasje',
-    verified_other: 'Bevestigd door {{count}} baasjes',
+    verified_zero: 'Bevestigd',
+    verified_one: '{{count}} bevestiging',
+    verified_other: '{{count}} bevestigingen',
     invitation: 'Ben je hier? Laat weten dat het klopt.',
     thanks: 'Je hebt deze plek bevestigd. Bedankt!',
     offline: 'Om te bevestigen heb je verbinding nodig.',
