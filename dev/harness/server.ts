@@ -59,6 +59,8 @@ export async function startServer({ hasDemoPlaces }: ServerOptions = {}): Promis
       env: {
         ...buildServerEnvironment(LOOPBACK_ADDRESS, apiPort, smtpPort),
         TRUSTED_PROXY_HOPS: '1',
+        // Several of these servers share PostgreSQL's 100 connections.
+        DATABASE_POOL_SIZE: '3',
       },
       stdio: ['pipe', 'inherit', 'inherit'],
     },
