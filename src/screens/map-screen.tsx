@@ -1,4 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
@@ -23,6 +24,8 @@ export function MapScreen({
     [navigation],
   );
   const closePlace = useCallback(() => selectPlace(undefined), [selectPlace]);
+  // Unlike focus, this stays true under a covering screen, so the sheet keeps its state there.
+  const isCurrentTab = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
   usePositionTracking();
 
   return (
@@ -39,7 +42,7 @@ export function MapScreen({
         )}
       </MeasuredView>
       {/* The portal's host surrounds the tabs, so the sheet covers the tab bar. */}
-      {placeId !== undefined && (
+      {placeId !== undefined && isCurrentTab && (
         <Portal>
           <PlaceSheet key={placeId} placeId={placeId} onClose={closePlace} />
         </Portal>

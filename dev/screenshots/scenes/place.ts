@@ -100,7 +100,7 @@ export const scenes: Scenes = {
     await capture('gone');
     await device.page.route(PLACE_URL, (route) => route.fulfill({ status: 500 }));
     await device.restart(`/p/${UNKNOWN_PLACE_ID}`);
-    await getPlaceSheet(device).getByText(device.t('common.retry')).waitFor();
+    await getPlaceSheet(device).getByText(device.t('common.errorTitle')).waitFor();
     await capture('error');
     await device.restart(getDemoPath('Hondenweide Sint Pieter'));
     await device.page.getByText(device.t('place.notice.outdated')).waitFor();

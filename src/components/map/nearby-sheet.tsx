@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 
 import { PlaceCard } from '@/components/places/place-card';
 import { EmptyState, ErrorState, ListSkeleton } from '@/components/ui/list-states';
+import { SheetBackground } from '@/components/ui/sheet-background';
 import { sheetStyles } from '@/components/ui/sheet-styles';
 import { spacing } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
@@ -87,6 +88,7 @@ export function NearbySheet({
     <BottomSheet
       {...sheetStyles}
       accessible={false}
+      backgroundComponent={SheetBackground}
       index={snapIndex}
       snapPoints={snapPoints}
       enableDynamicSizing={false}

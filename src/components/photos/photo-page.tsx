@@ -1,14 +1,13 @@
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { MediaImage } from './media-image';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
-import { getMediaSource } from '@/lib/api/media';
 import type { Photo } from '@/lib/api/types';
 import type { Size } from '@/lib/geometry/viewport';
 
@@ -47,15 +46,11 @@ export function PhotoPage({
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={label} collapsable={false} style={styles.frame}>
           <Animated.View style={[size, style]}>
-            <Image
-              alt=""
-              source={getMediaSource(photo.mediaId, 'thumbnail')}
-              style={StyleSheet.absoluteFill}
-            />
+            <MediaImage mediaId={photo.mediaId} size="thumbnail" style={StyleSheet.absoluteFill} />
             {loadState !== 'failed' && (
-              <Image
-                alt=""
-                source={getMediaSource(photo.mediaId, 'full')}
+              <MediaImage
+                mediaId={photo.mediaId}
+                size="full"
                 // Only the photo in view is decoded at full size, to stay sharp when zoomed in.
                 allowDownscaling={!isCurrent}
                 onLoad={() => setLoadState('loaded')}

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 // Inside a sheet, only this list scrolls sideways on Android.
 import { FlatList } from 'react-native-gesture-handler';
 
+import { MediaImage } from './media-image';
 import { StatusBadge } from '@/components/places/status-badge';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_PLACE_PHOTO_COUNT } from '@/constants/limits';
 import { colors, COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useWaitingPhotos } from '@/hooks/use-uploads';
-import { getMediaSource } from '@/lib/api/media';
 import type { Photo, PlaceSummary } from '@/lib/api/types';
 import { requireMember } from '@/lib/auth/sign-in-prompt';
 import { navigationRef } from '@/lib/navigation';
@@ -39,9 +38,9 @@ function PhotoTile({ photo, label }: { photo: Photo; label: string }): ReactNode
       onPress={open}
       style={[styles.tile, { width: PHOTO_STRIP_HEIGHT * aspectRatio }]}
     >
-      <Image
-        alt=""
-        source={getMediaSource(photo.mediaId, 'thumbnail')}
+      <MediaImage
+        mediaId={photo.mediaId}
+        size="thumbnail"
         transition={150}
         style={[StyleSheet.absoluteFill, photo.hidden && styles.dimmed]}
       />
@@ -116,9 +115,7 @@ export function PhotoStrip({ place, photos, canAdd }: PhotoStripProps): ReactNod
             ) : null
           }
           ListEmptyComponent={
-            coverId ? (
-              <Image alt="" source={getMediaSource(coverId, 'thumbnail')} style={styles.cover} />
-            ) : null
+            coverId ? <MediaImage mediaId={coverId} size="thumbnail" style={styles.cover} /> : null
           }
           style={styles.list}
           contentContainerStyle={styles.row}

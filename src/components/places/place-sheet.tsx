@@ -13,6 +13,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, ErrorState } from '@/components/ui/list-states';
+import { SheetBackground } from '@/components/ui/sheet-background';
 import { SHEET_HANDLE_HEIGHT, sheetStyles } from '@/components/ui/sheet-styles';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
@@ -122,6 +123,9 @@ export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
     <BottomSheet
       ref={sheetRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={SheetBackground}
       backgroundStyle={sheetStyles.backgroundStyle}
       handleComponent={null}
       snapPoints={snapPoints}

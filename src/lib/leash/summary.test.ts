@@ -2,17 +2,19 @@ import { i18n } from '@/lib/i18n';
 
 import { describeSchedule } from './describe';
 import { LEASH_PRESETS } from './editing';
+import { getLeashStatus } from './schedule';
 import { summarizeLeashRules } from './summary';
 
-const SEASONAL_ZONE = { seasonal: true, leashPeriods: [], defaultLeashRule: null };
 const replaceNoBreakSpaces = (text) => text.replaceAll('\u00a0', ' ');
 
-function summarize(place, time = '2027-01-10T12:00+01:00') {
+function summarize(schedule, time = '2027-01-10T12:00+01:00') {
+  const nowMs = Date.parse(time);
   const { headline, nextChange } = summarizeLeashRules(
-    { ...SEASONAL_ZONE, ...place },
-    Date.parse(time),
+    true,
+    getLeashStatus(schedule, nowMs),
+    nowMs,
   );
-  return replaceNoBreakSpaces([headline, nextChange].filter(Boolean).join(', '));
+  return replaceNoBreakSpaces(`${headline}, ${nextChange}`);
 }
 
 afterEach(() => i18n.changeLanguage('en'));
@@ -38,15 +40,15 @@ it.each([
 });
 
 it('says that a zone that is not seasonal is off-leash all year', () => {
-  expect(summarize({ seasonal: false })).toBe('Off-leash all year');
+  expect(summarizeLeashRules(false, null, Date.now()).headline).toBe('Off-leash all year');
 });
 
 it('claims no rule for a seasonal zone without periods', () => {
-  expect(summarizeLeashRules(SEASONAL_ZONE, Date.now()).rule).toBe('unknown');
+  expect(summarizeLeashRules(true, null, Date.now()).rule).toBe('unknown');
 });
 
 it('says nothing about a place that is not a zone', () => {
-  expect(summarizeLeashRules({ ...SEASONAL_ZONE, seasonal: null }, Date.now())).toBeNull();
+  expect(summarizeLeashRules(null, null, Date.now())).toBeNull();
 });
 
 it.each([

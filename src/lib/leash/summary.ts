@@ -2,7 +2,7 @@ import type { PlaceSummary } from '@/lib/api/types';
 import { i18n } from '@/lib/i18n';
 
 import { describeNextChange } from './describe';
-import { getLeashStatus, type LeashRule, type LeashSchedule } from './schedule';
+import type { LeashRule, LeashSchedule, LeashStatus } from './schedule';
 
 export type LeashFacts = LeashSchedule & Pick<PlaceSummary, 'seasonal'>;
 
@@ -14,14 +14,14 @@ export interface LeashSummary {
   nextChange: string | null;
 }
 
-/** Returns null for a place that is not a zone. */
-export function summarizeLeashRules(place: LeashFacts, nowMs: number): LeashSummary | null {
-  if (place.seasonal === null) return null;
-  if (!place.seasonal) {
-    return { rule: 'off_leash', headline: i18n.t('leash.allYear'), nextChange: null };
-  }
-
-  const status = getLeashStatus(place, nowMs);
+/** Returns null for a place that is not a zone, whose `seasonal` is null. */
+export function summarizeLeashRules(
+  seasonal: boolean | null,
+  status: LeashStatus | null,
+  nowMs: number,
+): LeashSummary | null {
+  if (seasonal === null) return null;
+  if (!seasonal) return { rule: 'off_leash', headline: i18n.t('leash.allYear'), nextChange: null };
   if (!status) return { rule: 'unknown', headline: i18n.t('leash.seasonal'), nextChange: null };
   return {
     rule: status.rule,
