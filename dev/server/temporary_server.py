@@ -28,7 +28,13 @@ from dev.server.database import (
 )
 
 PROJECT_DIRECTORY = Path(__file__).resolve().parents[2]
-TEMPLATE_INPUTS = ["dev/server", "server/kwispel/geodata", "server/migrations"]
+TEMPLATE_INPUTS = [
+    "dev/server",
+    "server/kwispel/geodata",
+    "server/kwispel/media",
+    "server/kwispel/places",
+    "server/migrations",
+]
 
 
 @dataclass(frozen=True)
