@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Annotated, Self
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import AfterValidator, ConfigDict, Field, model_validator
 
 from kwispel.places.enums import LeashRule
 from kwispel.schemas import Latitude, Longitude, RequestModel
@@ -30,6 +30,9 @@ class Position(RequestModel):
 
 class LeashPeriod(RequestModel):
     """Dates are inclusive and may cross New Year; times may cross midnight."""
+
+    # Stored in camelCase, because the viewport returns the stored JSON as it is.
+    model_config = ConfigDict(serialize_by_alias=True)
 
     rule: LeashRule
     start_date: MonthDay
