@@ -11,9 +11,9 @@ it('moves the map to a town that was searched by its Dutch name', async () => {
   await page.getByRole('button', { name: t('map.search') }).click();
 
   await page.keyboard.type('luik');
-  const townTile = page.waitForResponse(/\/tiles\/13\/.*\.png/);
+  const townTile = page.waitForResponse(/\/tiles\/12\/.*\.png/);
   await page.getByRole('button', { name: /^Luik \(Liège\)/ }).click();
 
   expect((await townTile).status()).toBe(200);
-  expect([await getMapZoom(page), await isPositionInView(page, LIEGE)]).toEqual([13, true]);
+  expect([await getMapZoom(page), await isPositionInView(page, LIEGE)]).toEqual([12, true]);
 });

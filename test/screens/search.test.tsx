@@ -118,7 +118,7 @@ describe('choosing a result', () => {
   });
 
   it.each([
-    ['locality', 13],
+    ['locality', 12],
     ['address', 17],
   ] as const)('moves the map to a %s at zoom %d', async (kind, zoom) => {
     const center = { lat: 52.09, lon: 5.12 };
@@ -146,7 +146,7 @@ describe('choosing a result', () => {
 
     submitQuery();
 
-    await waitFor(() => expect(getRoute()).toMatchObject({ params: { camera: { zoom: 13 } } }));
+    await waitFor(() => expect(getRoute()).toMatchObject({ params: { camera: { zoom: 12 } } }));
   });
 
   it('keeps the list when the search key leaves a choice', async () => {

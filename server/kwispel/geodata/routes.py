@@ -15,9 +15,9 @@ blueprint = APIBlueprint("geodata", __name__)
 @blueprint.get("/geocode")
 @blueprint.input(GeocodeQuery, location="query", arg_name="query")
 @blueprint.output(GeocodeResults)
-def geocode(query: GeocodeQuery) -> GeocodeResults:
+def list_geocode_results(query: GeocodeQuery) -> GeocodeResults:
     """Find towns, streets, addresses, postcodes and parks, best match first."""
-    return GeocodeResults(results=geocoder.geocode(query))
+    return GeocodeResults(results=geocoder.geocode_query(query))
 
 
 @blueprint.get("/tiles/metadata")

@@ -9,13 +9,13 @@ from tests.support.users import create_client
 pytestmark = pytest.mark.usefixtures("map_data")
 
 
-def geocode(query, near=None):
+def list_results(query, near=None):
     position = {"lon": near[0], "lat": near[1]} if near else {}
     return create_client().get("/geocode", query_string={"q": query, **position}).json["results"]
 
 
 def list_names(query, near=None):
-    return [result["name"] for result in geocode(query, near)]
+    return [result["name"] for result in list_results(query, near)]
 
 
 @pytest.mark.parametrize(
@@ -89,11 +89,11 @@ def test_address_comes_first(query, expected):
     ("query", "other_query"), [("3511 AB", "3511ab"), ("Oudegracht 99", "99 oudegracht utrecht")]
 )
 def test_equivalent_queries_have_the_same_results(query, other_query):
-    assert geocode(query) == geocode(other_query) != []
+    assert list_results(query) == list_results(other_query) != []
 
 
 def test_address_has_its_position_postcode_and_town():
-    assert geocode("Oudegracht 99")[0] == {
+    assert list_results("Oudegracht 99")[0] == {
         "name": "Oudegracht 99",
         "matchedName": None,
         "kind": "address",
@@ -108,6 +108,10 @@ def test_unknown_house_number_gives_the_street():
     assert list_names("Oudegracht 500") == ["Oudegracht"]
 
 
+def test_unknown_street_gives_the_town():
+    assert list_names("Ginnekenweg 12, Breda") == ["Breda"]
+
+
 @pytest.mark.parametrize("query", ["Vaartstraat", "Rue du Canal", "rue canal bruxelles"])
 def test_brussels_street_is_one_result_in_either_language(query):
     assert list_names(query) == ["Rue du Canal - Vaartstraat"]
@@ -118,13 +122,13 @@ def test_house_gets_its_street_from_a_relation():
 
 
 def test_result_tells_which_alternate_name_matched():
-    assert geocode("luik")[0]["matchedName"] == "Luik"
+    assert list_results("luik")[0]["matchedName"] == "Luik"
 
 
 def test_town_is_listed_once_and_before_its_station():
     near_station = (5.7057, 50.8498)
 
-    results = geocode("maastricht", near_station)
+    results = list_results("maastricht", near_station)
 
     assert [each["kind"] for each in results if each["name"] == "Maastricht"] == [
         "locality",
@@ -133,25 +137,29 @@ def test_town_is_listed_once_and_before_its_station():
 
 
 def test_larger_namesake_comes_first():
-    assert geocode("hasselt")[0]["country"] == "BE"
+    assert list_results("hasselt")[0]["country"] == "BE"
 
 
 @pytest.mark.parametrize(("near", "expected"), [(UTRECHT, "NL"), (BRUSSELS, "BE")])
 def test_nearer_namesake_comes_first(near, expected):
-    assert geocode("kerkstraat", near)[0]["country"] == expected
+    assert list_results("kerkstraat", near)[0]["country"] == expected
+
+
+def test_nearby_street_comes_before_a_distant_town():
+    assert list_names("sint ja", UTRECHT)[0] == "Sint Jacobsstraat"
 
 
 def test_named_town_outweighs_the_position():
-    assert [each["parent"] for each in geocode("kerkstraat utrecht", BRUSSELS)] == ["Utrecht"]
+    assert [each["parent"] for each in list_results("kerkstraat utrecht", BRUSSELS)] == ["Utrecht"]
 
 
 def test_at_most_eight_results():
-    assert len(geocode("s")) == 8
+    assert len(list_results("s")) == 8
 
 
 @pytest.mark.parametrize("query", ["%", "_", "🐕", "#", "\\", "qqqqxxxx"])
 def test_text_that_names_nothing_has_no_results(query):
-    assert geocode(query) == []
+    assert list_results(query) == []
 
 
 @pytest.mark.parametrize("query", ["\x00", " ", "a" * 101])

@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 from kwispel.extensions import db
 from kwispel.geodata.models import Address, MapFeature, MapLabel, SearchKey, Toponym
 from kwispel.geodata.tiles import style
-from tests.geodata.extracts import UTRECHT, Extract, offset
+from tests.geodata.extracts import UTRECHT, Extract, shift_position
 from tests.geodata.pixels import get_color
 
 pytestmark = pytest.mark.usefixtures("map_data")
@@ -74,24 +74,32 @@ def test_import_changes_the_tile_version(import_extract, guest_client):
 
 def test_way_with_a_missing_node_keeps_its_other_stretches(import_extract):
     extract = Extract()
-    positions = [UTRECHT, offset(UTRECHT, 100), None, offset(UTRECHT, 300), offset(UTRECHT, 400)]
+    positions = [
+        UTRECHT,
+        shift_position(UTRECHT, 100),
+        None,
+        shift_position(UTRECHT, 300),
+        shift_position(UTRECHT, 400),
+    ]
     extract.add_way(positions, {"highway": "primary"})
 
     import_extract(extract)
 
-    is_road = [get_color(offset(UTRECHT, east_m), 17) == style.ROAD for east_m in (50, 200, 350)]
+    is_road = [
+        get_color(shift_position(UTRECHT, east_m), 17) == style.ROAD for east_m in (50, 200, 350)
+    ]
     assert is_road == [True, False, True]
 
 
 def test_coastline_has_land_on_its_left(import_extract):
     extract = build_street_extract(OFFSHORE)
-    southward = [offset(OFFSHORE, -200, 1000), offset(OFFSHORE, -200, -1000)]
+    southward = [shift_position(OFFSHORE, -200, 1000), shift_position(OFFSHORE, -200, -1000)]
     extract.add_way(southward, {"natural": "coastline"})
-    extract.add_node(offset(OFFSHORE, -1000))
+    extract.add_node(shift_position(OFFSHORE, -1000))
 
     import_extract(extract)
 
-    colors = [get_color(offset(OFFSHORE, east_m, 500), 15) for east_m in (-230, -170)]
+    colors = [get_color(shift_position(OFFSHORE, east_m, 500), 15) for east_m in (-230, -170)]
     assert colors == [style.WATER, style.LAND]
 
 

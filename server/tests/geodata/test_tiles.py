@@ -9,7 +9,7 @@ from kwispel.geodata.models import LabelKind
 from kwispel.geodata.tiles import labels, service, style
 from kwispel.geodata.tiles.grid import MAX_ZOOM, TILE_SIZE_POINTS
 from kwispel.geodata.tiles.labels import Label
-from tests.geodata.extracts import BRUSSELS, UTRECHT, offset
+from tests.geodata.extracts import BRUSSELS, UTRECHT, shift_position
 from tests.geodata.pixels import get_color, get_tile_path
 from tests.support.database import record_queries
 
@@ -37,11 +37,11 @@ def test_address_outside_the_grid_is_not_found(guest_client, address):
     [
         pytest.param((3.5, 52.5), 7, style.WATER, id="sea"),
         pytest.param((7.5, 51.5), 7, "#E8E6E1", id="abroad"),
-        pytest.param(offset(UTRECHT, 20, 220), 16, "#D9EBC2", id="park"),
-        pytest.param(offset(UTRECHT, 450, 250), 16, style.WATER, id="lake"),
-        pytest.param(offset(UTRECHT, 550, 350), 16, style.LAND, id="island"),
-        pytest.param(offset(UTRECHT, 10), 17, style.ROAD, id="street"),
-        pytest.param(offset(BRUSSELS, 65, 15), 18, "#E2D8C8", id="building"),
+        pytest.param(shift_position(UTRECHT, 20, 220), 16, "#D9EBC2", id="park"),
+        pytest.param(shift_position(UTRECHT, 450, 250), 16, style.WATER, id="lake"),
+        pytest.param(shift_position(UTRECHT, 550, 350), 16, style.LAND, id="island"),
+        pytest.param(shift_position(UTRECHT, 10), 17, style.ROAD, id="street"),
+        pytest.param(shift_position(BRUSSELS, 65, 15), 18, "#E2D8C8", id="building"),
     ],
 )
 def test_feature_has_its_color(position, zoom, expected):

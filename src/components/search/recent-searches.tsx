@@ -12,6 +12,7 @@ import {
 } from '@/lib/search/recent-searches';
 
 import { ResultSection } from './result-section';
+import { SearchNotice } from './search-notice';
 
 /** What the screen shows before anything is typed. */
 export function RecentSearches(): ReactNode {
@@ -22,12 +23,14 @@ export function RecentSearches(): ReactNode {
 
   if (results.length === 0) {
     return (
-      <EmptyState
-        isCompact
-        icon={Search}
-        title={t('search.startTitle')}
-        message={t('search.startMessage')}
-      />
+      <SearchNotice>
+        <EmptyState
+          isCompact
+          icon={Search}
+          title={t('search.startTitle')}
+          message={t('search.startMessage')}
+        />
+      </SearchNotice>
     );
   }
   return (

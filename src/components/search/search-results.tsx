@@ -8,6 +8,7 @@ import type { Search } from '@/hooks/use-search';
 import { countResults, type SearchResults as Results } from '@/lib/search/results';
 
 import { ResultSection } from './result-section';
+import { SearchNotice } from './search-notice';
 import { SearchSkeleton } from './search-row';
 
 // More would push the towns and addresses behind the keyboard.
@@ -36,12 +37,14 @@ function ResultSections({ query, places, locations }: Results): ReactNode {
 function NoResults({ isOnline }: { isOnline: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      isCompact
-      icon={isOnline ? SearchX : CloudOff}
-      title={t(isOnline ? 'search.emptyTitle' : 'search.offlineEmptyTitle')}
-      message={t(isOnline ? 'search.emptyMessage' : 'search.offlineEmptyMessage')}
-    />
+    <SearchNotice>
+      <EmptyState
+        isCompact
+        icon={isOnline ? SearchX : CloudOff}
+        title={t(isOnline ? 'search.emptyTitle' : 'search.offlineEmptyTitle')}
+        message={t(isOnline ? 'search.emptyMessage' : 'search.offlineEmptyMessage')}
+      />
+    </SearchNotice>
   );
 }
 
@@ -51,7 +54,11 @@ export function SearchResults({ results, error, isOnline, refetch }: Search): Re
   return (
     <>
       <ResultSections {...results} />
-      {error && <ErrorState isCompact error={error} onRetry={refetch} />}
+      {error && (
+        <SearchNotice>
+          <ErrorState isCompact error={error} onRetry={refetch} />
+        </SearchNotice>
+      )}
       {!error && countResults(results) === 0 && <NoResults isOnline={isOnline} />}
     </>
   );

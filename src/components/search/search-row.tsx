@@ -35,6 +35,7 @@ export function SearchRow({
 }: SearchRowProps): ReactNode {
   const userPosition = useUserPosition();
   const distance = userPosition && formatDistance(measureDistanceM(userPosition, position));
+  const segments = query ? splitByMatch(title, query) : [{ text: title, isMatch: true }];
 
   return (
     <Touchable
@@ -45,7 +46,7 @@ export function SearchRow({
       {icon}
       <View style={styles.lines}>
         <Text numberOfLines={3} style={styles.title}>
-          {splitByMatch(title, query ?? title).map(({ text, isMatch }, index) => (
+          {segments.map(({ text, isMatch }, index) => (
             <Text key={index} style={[styles.title, isMatch && styles.match]}>
               {text}
             </Text>

@@ -1031,13 +1031,13 @@ export interface paths {
         get: {
             parameters: {
                 query: {
-                    lat: number;
-                    lon: number;
                     categories?: string;
                     verified?: boolean;
                     fenced?: boolean;
                     swimmingWater?: boolean;
                     dogsInside?: boolean;
+                    lat: number;
+                    lon: number;
                 };
                 header?: never;
                 path?: never;

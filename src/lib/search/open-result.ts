@@ -9,7 +9,7 @@ import { isPlace, type Location, type SearchResult } from './results';
 
 const ZOOM_BY_KIND: Record<Location['kind'], number> = {
   municipality: 11,
-  locality: 13,
+  locality: 12,
   district: 14,
   neighbourhood: 14,
   postcode: 15,

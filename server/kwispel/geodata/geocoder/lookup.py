@@ -20,7 +20,7 @@ MAX_CANDIDATE_COUNT = 24
 # More than the streets that share the most common name, Kerkstraat.
 MAX_ROWS_PER_KEY = 1500
 # Shorter keys are one edit away from too many names.
-TYPO_KEY_LENGTHS = range(4, 48)
+TYPO_KEY_LENGTHS = range(3, 48)
 MIN_TYPO_PREFIX_LENGTH = 6
 # Sorts after every character, so that `key + LAST_CHARACTER` ends the range of the prefix `key`.
 LAST_CHARACTER = "\U0010ffff"
@@ -121,11 +121,11 @@ def find_toponyms(
     spellings = list_spellings(words)
     keys = {"".join(spelling) for spelling in spellings}
     if has_typo:
-        key = "".join(spellings[0])
-        if len(key) not in TYPO_KEY_LENGTHS:
+        typed_key = "".join(words)
+        if len(typed_key) not in TYPO_KEY_LENGTHS:
             return []
-        probes = list_one_edit_variants(key)
-        is_prefix = is_prefix and len(key) >= MIN_TYPO_PREFIX_LENGTH
+        probes = set().union(*map(list_one_edit_variants, {typed_key, "".join(spellings[0])}))
+        is_prefix = is_prefix and len(typed_key) >= MIN_TYPO_PREFIX_LENGTH
     else:
         probes = keys | {build_unordered_key(each) for each in spellings if len(each) > 1}
     parameters = bind_origin(origin) | {

@@ -18,6 +18,8 @@ MAX_NUMBER_WORD_COUNT = 3
 
 NUMBER_WORD = re.compile(r"[0-9]{1,5}([a-z]{1,4}[0-9]*)?")
 SUFFIX_WORD = re.compile(r"[0-9]{1,4}[a-z]?|[a-z][0-9]*|bis|bs[a-z]?|bus|bte|hs|ii+|rd|zw")
+# A town, or a postcode with all of its digits.
+AREA = re.compile(r"([0-9]{4})?[^0-9]*")
 NAME_JOINED_TO_NUMBER = re.compile(r"(?<=[a-z]{4})(?=[0-9])")
 POSTCODE_BEFORE_TOWN = re.compile(r"\b[1-9][0-9]{3}( ?[a-z]{2})? (?![a-z]{2}$)(?=[a-z])")
 TRAILING_COUNTRY = re.compile(r" (nederland|(the )?netherlands|pays bas|belgi(e|que|um))$")
@@ -70,5 +72,6 @@ def list_readings(query: str) -> list[Reading]:
         for words in list_word_sequences(query)
         for remaining_words, number_key in extract_house_numbers(words)
         for reading in split_off_area(remaining_words, number_key)
+        if not reading.area or AREA.fullmatch(" ".join(reading.area))
     )
     return list(islice(sorted(readings, key=lambda reading: len(reading.area)), MAX_READING_COUNT))

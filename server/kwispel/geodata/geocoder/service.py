@@ -133,6 +133,16 @@ class Search:
                 break
         return candidates
 
+    def find_named_towns(self, readings: list[Reading]) -> list[Candidate]:
+        """Return the town of an address whose street is not in the index."""
+        return [
+            area
+            for reading in readings
+            if reading.area
+            for area in self.match_areas(reading, TypoLocation.NOWHERE)
+            if area.is_exact and area.kind == GeocodeKind.LOCALITY
+        ]
+
 
 def is_duplicate(candidate: Candidate, other: Candidate) -> bool:
     """Tell whether both are one thing, found through two readings or mapped twice."""
@@ -144,11 +154,10 @@ def is_duplicate(candidate: Candidate, other: Candidate) -> bool:
 
 
 def select_best(candidates: list[Candidate]) -> list[Candidate]:
+    ranked = sorted(candidates, key=lambda candidate: -candidate.score)
     best: list[Candidate] = []
-    for candidate in sorted(candidates, key=lambda candidate: -candidate.score):
-        if len(best) == MAX_RESULT_COUNT or (
-            best and best[0].score - candidate.score > MAX_SCORE_GAP
-        ):
+    for candidate in ranked:
+        if len(best) == MAX_RESULT_COUNT or ranked[0].score - candidate.score > MAX_SCORE_GAP:
             break
         if not any(is_duplicate(candidate, other) for other in best):
             best.append(candidate)
@@ -169,7 +178,8 @@ def build_result(candidate: Candidate) -> GeocodeResult:
     )
 
 
-def geocode(query: GeocodeQuery) -> list[GeocodeResult]:
+def geocode_query(query: GeocodeQuery) -> list[GeocodeResult]:
     origin = None if query.lon is None or query.lat is None else LonLat(query.lon, query.lat)
-    candidates = Search(origin).find_candidates(list_readings(query.q))
+    search, readings = Search(origin), list_readings(query.q)
+    candidates = search.find_candidates(readings) or search.find_named_towns(readings)
     return [build_result(candidate) for candidate in select_best(candidates)]

@@ -45,7 +45,7 @@ def get_loaded_version(name: DatasetName) -> str | None:
 
 def project_positions(positions: NDArray[np.float64]) -> NDArray[np.float64]:
     lon, lat = np.radians(positions).T
-    return EARTH_RADIUS_M * np.column_stack([lon, np.arcsinh(np.tan(lat))])
+    return np.column_stack([EARTH_RADIUS_M * lon, EARTH_RADIUS_M * np.arcsinh(np.tan(lat))])
 
 
 def encode_projected(geometry: BaseGeometry) -> str:

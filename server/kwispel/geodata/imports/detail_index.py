@@ -25,9 +25,9 @@ CELL_DEGREES = 0.003
 MIN_TOWN_ADDRESS_COUNT = 20
 TOWN_SEARCH_RADIUS_DEGREES = 0.1
 IMPORTANCE_BY_KIND = {
-    GeocodeKind.LOCALITY: 2.3,
-    GeocodeKind.PARK: 2.2,
-    GeocodeKind.STREET: 1.5,
+    GeocodeKind.LOCALITY: 2.5,
+    GeocodeKind.PARK: 2.4,
+    GeocodeKind.STREET: 2.1,
     GeocodeKind.POSTCODE: 5.0,
 }
 
@@ -108,7 +108,8 @@ def guess_town(position: HasPosition) -> str | None:
     """Return the nearest town, with the distance weighted by size: a city reaches further."""
     towns, tree = load_towns()
     point = shapely.Point(position.lon, position.lat)
-    nearby = [towns[index] for index in tree.query(point, "dwithin", TOWN_SEARCH_RADIUS_DEGREES)]
+    indexes = tree.query(point, "dwithin", TOWN_SEARCH_RADIUS_DEGREES)
+    nearby: list[PlaceName] = [towns[index] for index in indexes]
     if not nearby:
         return None
     return min(nearby, key=lambda t: estimate_distance_km(position, t) / t.population**0.3).name

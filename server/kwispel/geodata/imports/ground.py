@@ -34,7 +34,7 @@ def build_probes(coastlines: Sequence[shapely.Geometry], side: int) -> shapely.S
     dx, dy = (ends - starts).T
     normals = np.column_stack([-dy, dx]) / np.hypot(dx, dy)[:, np.newaxis]
     probes = (starts + ends) / 2 + side * PROBE_OFFSET_DEGREES * normals
-    return shapely.STRtree(shapely.multipoints(probes).geoms if len(probes) else [])
+    return shapely.STRtree(shapely.get_parts(shapely.points(probes)))
 
 
 def split_land_and_sea(

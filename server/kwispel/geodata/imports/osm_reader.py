@@ -46,6 +46,13 @@ def read_associated_streets(path: Path) -> dict[tuple[str, int], str]:
     }
 
 
+def create_key_filter(entity_type: osmium.osm.osm_entity_bits, *keys: str) -> KeyFilter:
+    """Drop the objects of `entity_type` that have none of `keys`, and pass all other types."""
+    key_filter = KeyFilter(*keys)
+    key_filter.enable_for(entity_type)
+    return key_filter
+
+
 def build_partial_line(way: Way) -> str | None:
     """Return the stretches of `way` whose nodes are in the file, or None if there are none."""
     runs = [
@@ -87,9 +94,9 @@ class OsmReader:
             .with_locations(f"sparse_file_array,{node_index_path}")
             .with_areas(KeyFilter(*AREA_KEYS), TagFilter(("type", "multipolygon")))
             .with_filter(EntityFilter(osmium.osm.NODE | osmium.osm.WAY | osmium.osm.AREA))
-            .with_filter(KeyFilter("addr:housenumber").enable_for(osmium.osm.NODE))
-            .with_filter(KeyFilter("natural", *osm_tags.LINE_KINDS).enable_for(osmium.osm.WAY))
-            .with_filter(KeyFilter(*AREA_KEYS).enable_for(osmium.osm.AREA))
+            .with_filter(create_key_filter(osmium.osm.NODE, "addr:housenumber"))
+            .with_filter(create_key_filter(osmium.osm.WAY, "natural", *osm_tags.LINE_KINDS))
+            .with_filter(create_key_filter(osmium.osm.AREA, *AREA_KEYS))
         )
 
     def read_node(self, node: Node) -> Iterator[Record]:

@@ -10,7 +10,7 @@ export const search: typeof en.search = {
   locations: 'Adresses et villes',
   showMore: 'Plus',
   emptyTitle: 'Aucune piste',
-  emptyMessage: 'Vérifiez l’orthographe, ou essayez une ville proche en Belgique ou aux Pays-Bas.',
+  emptyMessage: 'Vérifiez l’orthographe, ou essayez une ville belge ou néerlandaise à proximité.',
   offlineEmptyTitle: 'Pas sur ce téléphone',
   offlineEmptyMessage: 'Sans connexion, vous ne trouvez que les lieux déjà affichés.',
   kind: {
