@@ -32,7 +32,7 @@ function chooseFiles(isMultiple: boolean): Promise<File[]> {
   const input = document.createElement('input');
   Object.assign(input, { type: 'file', accept: 'image/*', multiple: isMultiple });
   return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
+    input.onchange = input.oncancel = () => resolve(Array.from(input.files ?? []));
     input.click();
   });
 }

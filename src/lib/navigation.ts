@@ -56,3 +56,10 @@ export function showMap(params: TabParamList['Map'] = {}): void {
 export function openPlace(placeId: string): void {
   showMap({ placeId });
 }
+
+/** Does nothing unless the map shows this place's sheet. */
+export function closePlace(placeId: string): void {
+  const route = navigationRef.getCurrentRoute();
+  const params = route?.name === 'Map' ? (route.params as TabParamList['Map']) : undefined;
+  if (params?.placeId === placeId) showMap();
+}

@@ -38,3 +38,8 @@ export function showWriteError(error: unknown, retry: () => void): void {
 export function dismissToast(): void {
   toastStore.setState({ toast: null });
 }
+
+export function dismissRetryToast(): void {
+  const { toast } = toastStore.getState();
+  if (toast?.tone === 'error' && toast.action) dismissToast();
+}

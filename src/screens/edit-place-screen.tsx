@@ -5,10 +5,12 @@ import { useEditedDraft } from '@/components/place-editor/use-edited-draft';
 import { usePlace } from '@/hooks/use-place';
 import type { PlaceSummary } from '@/lib/api/types';
 import type { RootScreenProps } from '@/lib/navigation';
+import { placeContentSchema } from '@/lib/places/content';
 import { savePlaceChanges } from '@/lib/places/saving';
 
 function PublishedPlaceEditor({ place }: { place: PlaceSummary }): ReactNode {
-  const editedDraft = useEditedDraft({ id: place.id, content: place, photoIds: [] });
+  const content = placeContentSchema.parse(place);
+  const editedDraft = useEditedDraft({ id: place.id, content, photoIds: [] });
   return (
     <PlaceEditor
       subject="published"

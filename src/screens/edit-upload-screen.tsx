@@ -6,17 +6,20 @@ import { useEditedDraft } from '@/components/place-editor/use-edited-draft';
 import { useProfile } from '@/hooks/use-profile';
 import type { RootScreenProps } from '@/lib/navigation';
 import { saveNewPlace } from '@/lib/places/saving';
+import { holdForEditing } from '@/lib/uploads/attempts';
 import { getOwnUploads } from '@/lib/uploads/store';
 import { listPhotoIds, type PlaceUpload } from '@/lib/uploads/upload';
 import { describeUploadReason } from '@/lib/uploads/upload-state';
 
-function RefusedPlaceEditor({ upload }: { upload: PlaceUpload }): ReactNode {
+function QueuedPlaceEditor({ upload }: { upload: PlaceUpload }): ReactNode {
   const { id, content, ownerId } = upload;
   const editedDraft = useEditedDraft({ id, content, photoIds: listPhotoIds(getOwnUploads(), id) });
   const reason = describeUploadReason(upload);
+  useEffect(() => holdForEditing(id), [id]);
+
   return (
     <PlaceEditor
-      subject="refused"
+      subject="queued"
       {...editedDraft}
       notice={reason && editedDraft.draft.step === 'details' && <EditorNotice text={reason} />}
       onSave={(submission) => saveNewPlace(ownerId, submission)}
@@ -24,7 +27,7 @@ function RefusedPlaceEditor({ upload }: { upload: PlaceUpload }): ReactNode {
   );
 }
 
-/** Edits a place that the server refused. The queue leaves such an entry alone meanwhile. */
+/** Edits a place that is still in the upload queue. */
 export function EditUploadScreen({ navigation, route }: RootScreenProps<'EditUpload'>): ReactNode {
   const [upload] = useState(() => getOwnUploads().find(({ id }) => id === route.params.uploadId));
   const memberId = useProfile()?.id;
@@ -34,5 +37,5 @@ export function EditUploadScreen({ navigation, route }: RootScreenProps<'EditUpl
     if (isForOtherAccount) navigation.popToTop();
   }, [isForOtherAccount, navigation]);
 
-  return upload?.kind === 'place' && !isForOtherAccount && <RefusedPlaceEditor upload={upload} />;
+  return upload?.kind === 'place' && !isForOtherAccount && <QueuedPlaceEditor upload={upload} />;
 }

@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactNode } from 'react';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -15,7 +16,6 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { useOwnUploads } from '@/hooks/use-uploads';
 import { getMediaSource } from '@/lib/api/media';
 import type { Photo, Schemas } from '@/lib/api/types';
-import type { Size } from '@/lib/geometry/viewport';
 import { formatDate } from '@/lib/i18n/format';
 import { openPlace, showMap } from '@/lib/navigation';
 import { contributionsQuery } from '@/lib/places/queries';
@@ -31,7 +31,7 @@ function selectPhotoRows({ photos }: Schemas['Contributions']): Photo[][] {
   );
 }
 
-function PhotoTile({ photo, size }: { photo: Photo; size: Size }): ReactNode {
+const PhotoTile = memo(function PhotoTile({ photo, side }: { photo: Photo; side: number }) {
   const { t } = useTranslation();
   const name = t('contribute.mine.photoLabel', { date: formatDate(photo.createdAt) });
   const reason = photo.hiddenReason && t(`moderation.reasons.${photo.hiddenReason}`);
@@ -40,8 +40,11 @@ function PhotoTile({ photo, size }: { photo: Photo; size: Size }): ReactNode {
     <Touchable
       aria-label={reason ? [name, t('common.status.hidden'), reason].join(', ') : name}
       onPress={() => openPlace(photo.placeId)}
-      style={[styles.tile, size]}
+      style={[styles.tile, { width: side, height: side }]}
     >
+      <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+        {!photo.hidden && <ImageIcon size={28} color={colors.textCaption} strokeWidth={1.5} />}
+      </View>
       <Image
         alt=""
         source={getMediaSource(photo.mediaId, 'thumbnail')}
@@ -51,7 +54,7 @@ function PhotoTile({ photo, size }: { photo: Photo; size: Size }): ReactNode {
       {photo.hidden && <Badge label={t('common.status.hidden')} tone="error" icon={EyeOff} />}
     </Touchable>
   );
-}
+});
 
 export function OwnPhotoGrid(): ReactNode {
   const { t } = useTranslation();
@@ -59,14 +62,13 @@ export function OwnPhotoGrid(): ReactNode {
   const uploads = useOwnUploads().filter((upload) => upload.kind === 'photo');
   const rowWidth = useWindowDimensions().width - 2 * spacing.lg;
   const side = Math.floor((rowWidth - (COLUMN_COUNT - 1) * GAP) / COLUMN_COUNT);
-  const size = { width: side, height: side };
 
   const queueSection = (
     <>
       <ListHeading title={t('contribute.mine.waiting')} />
       <View style={styles.row}>
         {uploads.map((upload) => (
-          <WaitingPhotoTile key={upload.id} photo={upload} style={size} />
+          <WaitingPhotoTile key={upload.id} photo={upload} style={{ width: side, height: side }} />
         ))}
       </View>
     </>
@@ -80,7 +82,7 @@ export function OwnPhotoGrid(): ReactNode {
       renderItem={(photos) => (
         <View style={styles.row}>
           {photos.map((photo) => (
-            <PhotoTile key={photo.id} photo={photo} size={size} />
+            <PhotoTile key={photo.id} photo={photo} side={side} />
           ))}
         </View>
       )}
@@ -107,5 +109,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.divider,
   },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
   hidden: { opacity: 0.45 },
 });

@@ -18,7 +18,7 @@ import {
   type PlaceSubmission,
 } from '@/lib/places/draft';
 import { hasValidLocation } from '@/lib/places/draft-location';
-import { dismissToast } from '@/lib/toast';
+import { dismissRetryToast } from '@/lib/toast';
 
 import { CategoryStep } from './category-step';
 import { DetailsStep } from './details-step';
@@ -26,8 +26,8 @@ import { PinStep } from './pin-step';
 import { ZoneStep } from './zone-step';
 
 interface PlaceEditorProps {
-  /** 'refused' edits an entry of the upload queue, 'published' a place on the server. */
-  subject: 'new' | 'refused' | 'published';
+  /** 'queued' edits an entry of the upload queue, 'published' a place on the server. */
+  subject: 'new' | 'queued' | 'published';
   draft: PlaceDraft;
   hasUnsavedInput: boolean;
   /** Shown below the header. */
@@ -57,7 +57,7 @@ function getTitleKey({ step, category }: PlaceDraft, isEditing: boolean) {
 export function PlaceEditor(props: PlaceEditorProps): ReactNode {
   const { subject, draft, hasUnsavedInput, notice, onChange, onSave, confirmLeaving } = props;
   const { t } = useTranslation();
-  const { mutateAsync, data: savedPlaceId, isPending: isSaving, isError } = useWrite(onSave);
+  const { mutateAsync, data: savedPlaceId, isPending: isSaving } = useWrite(onSave);
   const isEditing = subject !== 'new';
   const previousStep = getPreviousStep(draft, isEditing);
   const stepNumber = DRAFT_STEPS.indexOf(draft.step) + 1;
@@ -73,7 +73,7 @@ export function PlaceEditor(props: PlaceEditorProps): ReactNode {
     if (savedPlaceId) openPlace(savedPlaceId);
   }, [savedPlaceId]);
   // The toast's "Try again" sends the values that failed, so it goes once they change.
-  useEffect(() => (isError ? dismissToast : undefined), [draft, isError]);
+  useEffect(() => dismissRetryToast, [draft]);
 
   function renderStep(): ReactNode {
     const { step, category } = draft;

@@ -12,8 +12,8 @@ interface ProgressLineProps {
 /** Decorative: the text or the control around it names the progress. */
 export function ProgressLine({ fraction, style }: ProgressLineProps): ReactNode {
   return (
-    <View testID="progress-line" style={[styles.track, style]}>
-      <View style={[styles.fill, { width: `${Math.round(fraction * 100)}%` }]} />
+    <View style={[styles.track, style]}>
+      <View testID="progress" style={[styles.fill, { width: `${Math.round(fraction * 100)}%` }]} />
     </View>
   );
 }

@@ -19,6 +19,8 @@ it.each([
   ['Paris', 48.86, 2.35],
   ['Cologne', 50.94, 6.96],
   ['Luxembourg', 49.61, 6.13],
+  ['Aachen', 50.776, 6.084],
+  ['Tourcoing', 50.72, 3.15],
 ])('excludes %s', (_name, lat, lon) => {
   expect(isNearCoverage({ lat, lon })).toBe(false);
 });

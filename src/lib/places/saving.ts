@@ -7,7 +7,7 @@ import { showSuccessToast } from '@/lib/toast';
 import { mergeIntoExistingPlace, submitPlace } from '@/lib/uploads/actions';
 
 import { applyPlaceChange } from './changes';
-import { changesCategoryOrGeometry, updatePlaceContent } from './content';
+import { changesCategoryOrGeometry, placeContentSchema, updatePlaceContent } from './content';
 import type { PlaceSubmission } from './draft';
 import { askIfSamePlace } from './duplicate-prompt';
 
@@ -47,7 +47,8 @@ export async function savePlaceChanges(
   { content }: PlaceSubmission,
 ): Promise<string | null> {
   const hasConfirmations = place.confirmCount > 0 || place.status === 'verified';
-  const resetsVerification = hasConfirmations && changesCategoryOrGeometry(place, content);
+  const resetsVerification =
+    hasConfirmations && changesCategoryOrGeometry(placeContentSchema.parse(place), content);
   if (resetsVerification && !(await confirmVerificationReset(place))) return null;
 
   applyPlaceChange(await updatePlaceContent(place.id, content));

@@ -43,7 +43,7 @@ export async function submitPlace(
   const { id, photoIds } = submission;
   const upload = createPlaceUpload(ownerId, submission, allowDuplicate);
   requireOwnerToken(upload);
-  // Not empty when a refused entry is being edited.
+  // Not empty when a queued place is being edited.
   const previousUploads = getOwnUploads().filter(({ placeId }) => placeId === id);
   const storedDraft = getStoredDraft(ownerId);
   const draft = storedDraft?.id === id ? storedDraft : undefined;

@@ -11,10 +11,16 @@ export interface Backoff {
 
 export interface Attempts {
   sendingIds: string[];
+  /** The entry that is open in the form, which the scheduler skips. */
+  editedId: string | null;
   backoffById: Record<string, Backoff | undefined>;
 }
 
-export const attemptStore = create<Attempts>(() => ({ sendingIds: [], backoffById: {} }));
+export const attemptStore = create<Attempts>(() => ({
+  sendingIds: [],
+  editedId: null,
+  backoffById: {},
+}));
 
 /** The fraction that was sent of the photo in flight. Apart, because it changes often. */
 export const progressStore = create<{ fraction: number }>(() => ({ fraction: 0 }));
@@ -32,6 +38,12 @@ export async function markAsSending<Result>(
       sendingIds: sendingIds.filter((sendingId) => sendingId !== id),
     }));
   }
+}
+
+/** Returns the function that releases the entry. */
+export function holdForEditing(id: string): () => void {
+  attemptStore.setState({ editedId: id });
+  return () => attemptStore.setState({ editedId: null });
 }
 
 export function increaseBackoff(id: string): void {

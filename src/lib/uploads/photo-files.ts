@@ -12,19 +12,20 @@ export function getPhotoUri(photoId: string): string {
   return getPlatform().photos.getFileUri(getPhotoFileName(photoId));
 }
 
-export async function removePhotoFiles(photoIds: string[]): Promise<void> {
-  const { photos } = getPlatform();
-  // A file that stays behind is removed on the next start.
-  await Promise.allSettled(photoIds.map((id) => photos.removeFile(getPhotoFileName(id))));
-}
-
-/** Call this only while no form is open, since an open form's photos may be listed nowhere. */
-export async function removeUnusedPhotoFiles(): Promise<void> {
-  const { photos } = getPlatform();
-  const fileNames = await photos.listFileNames();
+/** Leaves alone what the queue or a draft still uses. A file that stays is removed on a later start. */
+async function removeFilesIfUnused(fileNames: string[]): Promise<void> {
   const { uploads, unreadableKeys } = uploadStore.getState();
   const queuedIds = [...uploads, ...unreadableKeys].map(({ id }) => id);
   const usedFileNames = new Set([...queuedIds, ...listDraftPhotoIds()].map(getPhotoFileName));
   const unusedFileNames = fileNames.filter((fileName) => !usedFileNames.has(fileName));
-  await Promise.allSettled(unusedFileNames.map((fileName) => photos.removeFile(fileName)));
+  await Promise.allSettled(unusedFileNames.map((name) => getPlatform().photos.removeFile(name)));
+}
+
+export function removePhotoFiles(photoIds: string[]): Promise<void> {
+  return removeFilesIfUnused(photoIds.map(getPhotoFileName));
+}
+
+/** Call this only while no form is open, since an open form's photos may be listed nowhere. */
+export async function removeUnusedPhotoFiles(): Promise<void> {
+  await removeFilesIfUnused(await getPlatform().photos.listFileNames());
 }

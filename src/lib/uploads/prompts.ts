@@ -2,7 +2,7 @@
 import { getProfile } from '@/lib/auth/session';
 import { askChoice, askConfirmation, type DialogChoice } from '@/lib/dialog';
 import { i18n } from '@/lib/i18n';
-import { navigationRef, openPlace } from '@/lib/navigation';
+import { closePlace, navigationRef, openPlace } from '@/lib/navigation';
 import { askIfSamePlace } from '@/lib/places/duplicate-prompt';
 import { showErrorToast } from '@/lib/toast';
 
@@ -13,22 +13,16 @@ import { describeUploadReason } from './upload-state';
 
 type Action = () => Promise<void> | void;
 
-function confirmDiscard(photoCount: number): Promise<boolean> {
-  return askConfirmation({
+export async function promptForDiscard(upload: Upload): Promise<void> {
+  const count = listPhotoIds(getOwnUploads(), upload.id).length;
+  const isConfirmed = await askConfirmation({
     title: i18n.t('contribute.queue.discardTitle'),
     message: i18n.t('contribute.queue.discardMessage'),
-    notes:
-      photoCount > 0
-        ? [i18n.t('contribute.queue.discardPhotos', { count: photoCount })]
-        : undefined,
+    notes: count > 0 ? [i18n.t('contribute.queue.discardPhotos', { count })] : undefined,
     confirmLabel: i18n.t('contribute.discard'),
     isDestructive: true,
   });
-}
-
-async function discardAfterConfirmation(upload: Upload): Promise<void> {
-  const photoCount = listPhotoIds(getOwnUploads(), upload.id).length;
-  if (await confirmDiscard(photoCount)) await discardUpload(upload);
+  if (isConfirmed) await discardUpload(upload).then(() => closePlace(upload.id), showErrorToast);
 }
 
 async function resolveDuplicate(upload: Upload, details: Record<string, unknown>): Promise<void> {
@@ -45,7 +39,7 @@ async function resolveDuplicate(upload: Upload, details: Record<string, unknown>
 function listChoices(upload: Upload): DialogChoice<Action>[] {
   const edit = () => navigationRef.navigate('EditUpload', { uploadId: upload.id });
   const retry = () => retryUpload(upload.id);
-  const discard = () => discardAfterConfirmation(upload);
+  const discard = () => promptForDiscard(upload);
   const choices: DialogChoice<Action>[] = [];
   if (upload.refusal && upload.kind === 'place') {
     choices.push({ value: edit, label: i18n.t('common.edit') });

@@ -38,14 +38,16 @@ function getDueTime({ id, rateLimitedUntil }: Upload): number {
 
 /** The entries that wait for nothing but their due time. None while one of `kind` is in flight. */
 function listSendableUploads(kind: Upload['kind']): Upload[] {
-  const { sendingIds } = attemptStore.getState();
+  const { sendingIds, editedId } = attemptStore.getState();
   const ownUploads = getOwnUploads();
   const uploads = ownUploads.filter((upload) => upload.kind === kind);
   if (!onlineManager.isOnline() || uploads.some(({ id }) => sendingIds.includes(id))) return [];
 
   const queuedIds = new Set(ownUploads.map(({ id }) => id));
   const waitsForPlace = ({ placeId }: Upload) => kind === 'photo' && queuedIds.has(placeId);
-  return uploads.filter((upload) => upload.refusal === null && !waitsForPlace(upload));
+  return uploads.filter(
+    (upload) => !upload.refusal && upload.id !== editedId && !waitsForPlace(upload),
+  );
 }
 
 /** Untried entries go first, then the one that is due longest, so a failing entry blocks no other. */

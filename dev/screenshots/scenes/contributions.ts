@@ -1,0 +1,83 @@
+import type { Device } from '../../harness/device';
+import { createMember, signInAs } from '../../harness/members';
+import { fillPointForm, openContributions, pickPhotoFiles } from '../../harness/place-editor';
+import { createPlace, offsetPosition, SAMPLE_PHOTO_PATH } from '../../harness/places';
+import { pressButton } from '../../harness/sign-in';
+import type { Scenes } from '../scene';
+
+const LONGEST_TITLE = 'Dierenspeciaalzaak De Kwispelende Staart aan de Glacisweg 12';
+
+function openPhotosTab({ page, t }: Device): Promise<void> {
+  return page.getByRole('tab', { name: t('contribute.mine.photos') }).click();
+}
+
+async function saveAndCloseSheet(device: Device): Promise<void> {
+  await pressButton(device, 'contribute.form.submit');
+  await device.page.getByTestId('place-sheet').getByLabel(device.t('common.close')).click();
+}
+
+export const scenes: Scenes = {
+  async list({ server, openDevice, capture }) {
+    const device = await openDevice({ member: await signInAs(server, 'member') });
+    await openContributions(device);
+    await capture('places');
+    await openPhotosTab(device);
+    await capture('photos');
+    await device.page.getByRole('tab', { name: device.t('common.tabs.map') }).click();
+    await device.setState({ isOnline: false });
+    await fillPointForm(device, 'shop', LONGEST_TITLE);
+    await pickPhotoFiles(device, [SAMPLE_PHOTO_PATH, SAMPLE_PHOTO_PATH]);
+    await capture('offline-form');
+    await pressButton(device, 'contribute.form.submit');
+    await capture('waiting-sheet');
+    await device.restart();
+    await openContributions(device);
+    await capture('offline');
+    await openPhotosTab(device);
+    await capture('offline-photos');
+  },
+
+  async empty({ server, openDevice, capture }) {
+    const device = await openDevice({ member: await createMember(server) });
+    await device.page.route('**/me/contributions', () => undefined, { times: 1 });
+    await openContributions(device);
+    await capture('loading');
+    await device.setState({ isOnline: false });
+    await device.restart();
+    await openContributions(device);
+    await capture('error');
+    await device.setState({ isOnline: true });
+    await capture('places');
+    await openPhotosTab(device);
+    await capture('photos');
+  },
+
+  async refused({ server, openDevice, capture }) {
+    const place = await createPlace(await createMember(server));
+    const member = await createMember(server);
+    const device = await openDevice({ member, position: offsetPosition(place.centroid, 12) });
+    const { page, t } = device;
+    await device.setState({ isOnline: false });
+    await fillPointForm(device, 'water_point', 'Kraan Luikerweg');
+    await saveAndCloseSheet(device);
+    await fillPointForm(device, 'shop', 'Hundeladen Aachen');
+    await saveAndCloseSheet(device);
+    await page.route('**/places', (route) =>
+      route.request().postDataJSON().category === 'shop'
+        ? route.fulfill({ status: 422, json: { code: 'outside_coverage', details: {} } })
+        : route.continue(),
+    );
+    await page.evaluate((key) => localStorage.setItem(key, '{'), `kwispel.upload.${member.id}.1`);
+    await device.setState({ isOnline: true });
+    await device.restart();
+    await openContributions(device);
+    await capture('list');
+    await page.getByText(t('contribute.queue.state.duplicate')).click();
+    await capture('duplicate');
+    await pressButton(device, 'common.cancel');
+    await page.getByText(t('contribute.queue.state.refused')).click();
+    await capture('actions');
+    await pressButton(device, 'common.edit');
+    await capture('edit');
+  },
+};
