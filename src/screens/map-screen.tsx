@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
@@ -25,6 +26,8 @@ export function MapScreen({
   );
   const closePlace = useCallback(() => selectPlace(undefined), [selectPlace]);
   // Unlike focus, this stays true under a covering screen, so the sheet keeps its state there.
+  const isCurrentTab = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
+  // Unlike focus, this stays true under a screen that covers the tabs.
   const isCurrentTab = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
   usePositionTracking();
 
