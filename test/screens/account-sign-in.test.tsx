@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getProfile } from '@/lib/auth/session';
-import { requestMail } from '@/lib/auth/sign-in';
 import { requireMember } from '@/lib/auth/sign-in-prompt';
 import { navigationRef } from '@/lib/navigation';
 
@@ -272,7 +271,10 @@ describe('the mailed link', () => {
 
   it('asks a member whose own password mail has expired', async () => {
     await renderApp({ user: createSanne() });
-    await act(() => requestMail({ purpose: 'passwordReset', email: EMAIL }));
+    await act(async () => navigationRef.navigate('ChangePassword'));
+    await pressButton('Forgot password?');
+    await pressButton('Email me a code');
+    await screen.findByText('Check your email');
     const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 10 * 60_000);
 
     await openUrl('kwispel://sign-in#token=another');

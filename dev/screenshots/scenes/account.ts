@@ -2,6 +2,7 @@ import type { Device } from '../../harness/device';
 import { takeMail } from '../../harness/inbox';
 import { createMember, getData, signInAs } from '../../harness/members';
 import { fillPointForm } from '../../harness/place-editor';
+import { waitForPlaceSheet } from '../../harness/place-sheet';
 import { createUnusedPosition } from '../../harness/places';
 import { enterEmail, fillField, openProfile, pressButton } from '../../harness/sign-in';
 import type { Scenes } from '../scene';
@@ -126,6 +127,8 @@ export const scenes: Scenes = {
     const device = await openDevice({ member, position: createUnusedPosition(), isOnline: false });
     await fillPointForm(device, 'shop', 'Dierenwinkel Glacis');
     await pressButton(device, 'contribute.form.submit');
+    await waitForPlaceSheet(device);
+    await pressButton(device, 'common.close');
     await openProfile(device);
     await pressButton(device, 'account.signOut.action');
   },

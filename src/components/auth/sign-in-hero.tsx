@@ -10,10 +10,10 @@ import { colors, spacing } from '@/constants/theme';
 const SHORT_WINDOW_HEIGHT = 700;
 
 const PINS = [
-  { category: 'offleash_zone', position: { top: '34%', left: '10%' } },
-  { category: 'water_point', position: { top: '22%', right: '9%' } },
-  { category: 'hospitality', position: { bottom: '4%', left: '17%' } },
-  { category: 'dog_beach', position: { bottom: '8%', right: '14%' } },
+  { category: 'offleash_zone', position: { top: '30%', left: '15%' } },
+  { category: 'water_point', position: { top: '22%', right: '8%' } },
+  { category: 'hospitality', position: { bottom: '4%', left: '9%' } },
+  { category: 'dog_beach', position: { bottom: '8%', right: '12%' } },
 ] as const;
 
 /** The logo among pins. It takes the height that the buttons leave. */

@@ -22,7 +22,6 @@ export function ContactRow(): ReactNode {
       icon={Mail}
       label={t('account.about.contact')}
       value={about.data?.contactEmail}
-      isLoading={about.isLoading}
       onPress={writeMail}
     />
   );
