@@ -1,6 +1,7 @@
 import { locateMap } from '../../dev/harness/map';
 import { createMember, getData, signInAs } from '../../dev/harness/members';
 import { addPhoto, createPlace, getPlace } from '../../dev/harness/places';
+
 import { setUpHarness } from './support/harness';
 
 const harness = setUpHarness();

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  // When less than this basis is left for the name, the button moves to a row of its own.
-  text: { flexGrow: 1, flexBasis: 130 },
-  action: { marginLeft: 'auto' },
+  // The name takes the free width. A button that does not fit beside it fills a row of its own.
+  text: { flexGrow: 100, maxWidth: '75%' },
+  action: { flexGrow: 1 },
 });

@@ -41,7 +41,7 @@ export const common: typeof en.common = {
   tabs: {
     map: 'Carte',
     saved: 'Favoris',
-    contributions: 'Mes ajouts',
+    contributions: 'Ajouts',
     reports: 'Alertes',
     profile: 'Profil',
   },
