@@ -21,6 +21,6 @@ export async function waitForPlaceSheet(device: Device): Promise<void> {
 export async function expandPlaceSheet(device: Device): Promise<void> {
   const { page, t } = device;
   await waitForPlaceSheet(device);
-  await page.getByRole('button', { name: t('place.expand') }).click();
+  await page.getByRole('button', { name: t('place.expand') }).dispatchEvent('click');
   await page.getByRole('button', { name: t('place.collapse') }).waitFor();
 }

@@ -82,7 +82,7 @@ export function PhotoViewerScreen({
               <>
                 {/* A new key puts the pager back on `index` when its pages move. */}
                 <PhotoPager
-                  key={[photos.length, photo.id === photoId, size.width].join()}
+                  key={`${photos.length}x${size.width}`}
                   {...{ photos, index, size }}
                   onPhotoChange={({ id }) => setPhotoId(id)}
                 />

@@ -1,5 +1,6 @@
 import type { Device } from '../../harness/device';
-import { createMember, signInAs } from '../../harness/members';
+import { createMember, getData, signInAs, type Schemas } from '../../harness/members';
+import { pickPhotoFiles } from '../../harness/place-editor';
 import { expandPlaceSheet, getPlaceSheet, waitForPlaceSheet } from '../../harness/place-sheet';
 import {
   addPhoto,
@@ -8,11 +9,15 @@ import {
   findDemoPlaceId,
   getPlace,
   offsetPosition,
+  SAMPLE_PHOTO_PATH,
 } from '../../harness/places';
+import type { ServerUrls } from '../../harness/server';
 import { pressButton } from '../../harness/sign-in';
 import type { Scenes } from '../scene';
 
 const PLACE_URL = /\/places\/[0-9a-f-]{36}$/;
+const PHOTO_UPLOAD_URL = /\/photos$/;
+const FULL_PHOTO_URL = /\/media\/[0-9a-f-]+$/;
 const UNKNOWN_PLACE_ID = '00000000-0000-4000-8000-000000000000';
 const LONGEST_TITLE = 'Hondenlosloopgebied Recreatieschap Zuidwestelijke Maasvallei';
 const LONGEST_DESCRIPTION = 'Ruim veld met een dubbele poort en veel schaduw. '.repeat(10);
@@ -23,6 +28,14 @@ function getDemoPath(title: string): string {
 
 function scrollToButton({ page }: Device, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).scrollIntoViewIfNeeded();
+}
+
+async function hidePhoto(server: ServerUrls, photo: Schemas['Photo']): Promise<void> {
+  const { api } = await signInAs(server, 'moderator');
+  const body = { targetType: 'photo', targetId: photo.id, reason: 'wrong' } as const;
+  const report = await getData(api.POST('/reports', { body }));
+  const params = { path: { report_id: report.id } };
+  await getData(api.POST('/reports/{report_id}/hide', { params }));
 }
 
 export const scenes: Scenes = {
@@ -127,6 +140,20 @@ export const scenes: Scenes = {
     await capture('other');
     await page.getByTestId('photo-pager').dblclick();
     await capture('zoomed');
+  },
+
+  async photos({ server, openDevice, capture }) {
+    const member = await createMember(server, { displayName: 'Lotte' });
+    const place = await createPlace(member);
+    await hidePhoto(server, await addPhoto(member, place));
+    const device = await openDevice({ member, path: `/p/${place.id}` });
+    await expandPlaceSheet(device);
+    await device.page.route(PHOTO_UPLOAD_URL, () => undefined);
+    await pickPhotoFiles(device, [SAMPLE_PHOTO_PATH]);
+    await capture('sending');
+    await device.page.route(FULL_PHOTO_URL, (route) => route.abort());
+    await device.page.getByRole('button', { name: /Lotte/ }).click();
+    await capture('hidden-and-failed');
   },
 
   async saved({ openDevice, capture }) {

@@ -1,6 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,17 +14,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState, ErrorState } from '@/components/ui/list-states';
 import { SheetBackground } from '@/components/ui/sheet-background';
 import { SHEET_HANDLE_HEIGHT, sheetStyles } from '@/components/ui/sheet-styles';
-import { Touchable } from '@/components/ui/touchable';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { usePlace } from '@/hooks/use-place';
 
 import { PlaceContent } from './detail/place-content';
 import { PlaceSkeleton } from './detail/place-skeleton';
+import { CloseButton, SheetHandle } from './detail/sheet-controls';
 
 /** Shows the header, the actions and the photos. */
 const PEEK_CONTENT_HEIGHT = 312;
 const MAX_PEEK_FRACTION = 0.5;
+/** A taller sheet would cut through the map's toolbar, so it covers all of it. */
+const MAX_FITTED_FRACTION = 0.75;
 const PEEK_INDEX = 0;
 const EXPANDED_INDEX = 1;
 /** A sideways swipe on the photos stays within this, so it does not move the sheet. */
@@ -72,48 +73,26 @@ function SheetBody({
   return <PlaceSkeleton />;
 }
 
-/** A button as well as a handle, for those who cannot drag. */
-function SheetHandle({
-  isExpanded,
-  onPress,
-}: {
-  isExpanded: boolean;
-  onPress: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Touchable
-      aria-label={t(isExpanded ? 'place.collapse' : 'place.expand')}
-      onPress={onPress}
-      style={styles.handle}
-    >
-      <View style={[sheetStyles.handleIndicatorStyle, styles.handleIndicator]} />
-    </Touchable>
-  );
-}
+/** Expands as far as the content that `fitContent` measures. */
+function useSnapPoints() {
+  const windowHeight = useWindowDimensions().height;
+  const peekHeight = usePlaceSheetPeekHeight();
+  const [fittedHeight, setFittedHeight] = useState(peekHeight + sizes.control);
+  const expandedHeight = fittedHeight > windowHeight * MAX_FITTED_FRACTION ? '100%' : fittedHeight;
+  const snapPoints = useMemo(() => [peekHeight, expandedHeight], [peekHeight, expandedHeight]);
 
-function CloseButton({ onPress }: { onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Touchable aria-label={t('common.close')} onPress={onPress} style={styles.close}>
-      <View style={styles.closeCircle}>
-        <X size={18} color={colors.text} />
-      </View>
-    </Touchable>
-  );
+  // The sheet only grows, or its buttons would move with every message that comes and goes.
+  const fitContent = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setFittedHeight((height) => Math.max(height, SHEET_HANDLE_HEIGHT + Math.ceil(layout.height)));
+
+  return { snapPoints, fitContent };
 }
 
 export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const peekHeight = usePlaceSheetPeekHeight();
-  const [expandedHeight, setExpandedHeight] = useState(peekHeight + sizes.control);
-  const snapPoints = useMemo(() => [peekHeight, expandedHeight], [peekHeight, expandedHeight]);
+  const { snapPoints, fitContent } = useSnapPoints();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-
-  // The sheet only grows, or its buttons would move with every message that comes and goes.
-  const fitContent = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    setExpandedHeight((height) => Math.max(height, SHEET_HANDLE_HEIGHT + Math.ceil(layout.height)));
 
   // The sheet calls `onClose` once it has slid away.
   const slideAway = useCallback(() => sheetRef.current?.close(), []);
@@ -157,25 +136,5 @@ export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   sheet: { flex: 1 },
-  // Its touch area reaches over the title, which takes no touches itself.
-  handle: {
-    zIndex: 1,
-    height: sizes.touchTarget,
-    marginBottom: SHEET_HANDLE_HEIGHT - sizes.touchTarget,
-    marginHorizontal: sizes.touchTarget + spacing.lg,
-    alignItems: 'center',
-    paddingTop: spacing.sm,
-  },
-  handleIndicator: { borderRadius: radii.full },
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
-  close: {
-    position: 'absolute',
-    top: 0,
-    right: 10,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    paddingTop: 2,
-  },
-  closeCircle: { padding: 7, borderRadius: radii.full, backgroundColor: colors.inset },
 });

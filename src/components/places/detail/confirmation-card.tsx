@@ -1,3 +1,4 @@
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,9 +32,16 @@ export function ConfirmationCard(props: ConfirmationCardProps): ReactNode {
   const { place, hasConfirmed } = props;
   const { t } = useTranslation();
   const { confirm, isPending, refusal } = useConfirmation(place.id);
+  const sheet = useBottomSheet();
   const obstacle = findObstacle(props, useIsOnline());
   const isVerified = place.status === 'verified';
   const counts = { count: place.confirmCount, required: REQUIRED_CONFIRMATION_COUNT };
+
+  const handleConfirm = () => {
+    // At rest the sheet can show the button without the answer below it.
+    sheet.expand();
+    confirm();
+  };
 
   return (
     <View style={[styles.card, isVerified && styles.verified]}>
@@ -55,7 +63,7 @@ export function ConfirmationCard(props: ConfirmationCardProps): ReactNode {
             variant={isVerified ? 'secondary' : 'primary'}
             isDisabled={obstacle !== null}
             isLoading={isPending}
-            onPress={confirm}
+            onPress={handleConfirm}
             style={styles.button}
           />
         )}

@@ -30,7 +30,7 @@ export const place = {
     verified_zero: 'Verified',
     verified_one: '{{count}} confirmation',
     verified_other: '{{count}} confirmations',
-    invitation: 'Are you here? Tell others it’s real.',
+    invitation: 'Are you here? Let others know it’s real.',
     thanks: 'You confirmed this place. Thank you!',
     offline: 'You need a connection to confirm.',
     needsLocation:
@@ -65,7 +65,7 @@ export const place = {
     position: '{{position}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
-    loadFailed: 'This photo didn’t load.',
+    loadFailed: 'This photo didn’t fully load.',
     delete: 'Delete photo',
     deleteTitle: 'Delete this photo?',
     deleteMessage: 'It disappears for everyone. This can’t be undone.',

@@ -67,7 +67,7 @@ export const place: typeof en.place = {
     position: '{{position}} sur {{total}}',
     previous: 'Photo précédente',
     next: 'Photo suivante',
-    loadFailed: 'Cette photo n’a pas été chargée.',
+    loadFailed: 'Cette photo n’est pas entièrement chargée.',
     delete: 'Supprimer la photo',
     deleteTitle: 'Supprimer cette photo ?',
     deleteMessage: 'Elle disparaît pour tout le monde. C’est définitif.',

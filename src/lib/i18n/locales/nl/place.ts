@@ -67,7 +67,7 @@ export const place: typeof en.place = {
     position: '{{position}} van {{total}}',
     previous: 'Vorige foto',
     next: 'Volgende foto',
-    loadFailed: 'Deze foto is niet geladen.',
+    loadFailed: 'Deze foto is niet volledig geladen.',
     delete: 'Foto verwijderen',
     deleteTitle: 'Deze foto verwijderen?',
     deleteMessage: 'De foto verdwijnt voor iedereen. Dit kun je niet ongedaan maken.',
