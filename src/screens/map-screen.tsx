@@ -1,6 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import { useNavigationState } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
@@ -25,8 +24,6 @@ export function MapScreen({
     [navigation],
   );
   const closePlace = useCallback(() => selectPlace(undefined), [selectPlace]);
-  // Unlike focus, this stays true under a covering screen, so the sheet keeps its state there.
-  const isCurrentTab = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
   // Unlike focus, this stays true under a screen that covers the tabs.
   const isCurrentTab = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
   usePositionTracking();
