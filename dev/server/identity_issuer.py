@@ -36,7 +36,7 @@ def load_keys(key_path: Path) -> tuple[RSAKey, ECKey]:
     with key_path.open("a") as key_file:
         fcntl.flock(key_file, fcntl.LOCK_EX)
         if key_path.stat().st_size == 0:
-            keys = [generate_signing_key(), ECKey.generate_key("P-256")]
+            keys = (generate_signing_key(), ECKey.generate_key("P-256"))
             json.dump([key.as_dict(private=True) for key in keys], key_file)
     signing_key, apple_client_key = json.loads(key_path.read_text())
     return RSAKey.import_key(signing_key), ECKey.import_key(apple_client_key)

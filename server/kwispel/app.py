@@ -26,7 +26,11 @@ from kwispel.scheduler import get_scheduler, register_job
 def create_app(settings: Settings | None = None) -> APIFlask:
     """Build the app from `settings`, or from the environment when it is None."""
     app = APIFlask(
-        "kwispel", title="Kwispel API", version="1.0.0", docs_path=None, static_folder=None
+        "kwispel",
+        title="Kwispel API",
+        version="1.0.0",
+        docs_path=None,
+        static_folder=None,  # type: ignore[arg-type]  # Flask takes None; APIFlask omits that.
     )
     app.config.update(build_flask_config(settings or Settings()))
 

@@ -111,7 +111,7 @@ export const account: typeof en.account = {
     blockedMembers: 'Geblokkeerde leden',
     about: 'Over Kwispel, regels en privacy',
     account: 'Account',
-    download: 'Download mijn gegevens',
+    download: 'Mijn gegevens downloaden',
     downloaded: 'Je gegevens zijn opgeslagen.',
   },
   signOut: {
@@ -119,14 +119,14 @@ export const account: typeof en.account = {
     uploadsTitle_one: '{{count}} bijdrage is nog niet verstuurd',
     uploadsTitle_other: '{{count}} bijdragen zijn nog niet verstuurd',
     uploadsMessage_one:
-      'Ze blijft op deze telefoon en wordt pas verstuurd als je hier weer inlogt.',
+      'Die blijft op deze telefoon en wordt pas verstuurd als je hier weer inlogt.',
     uploadsMessage_other:
       'Ze blijven op deze telefoon en worden pas verstuurd als je hier weer inlogt.',
     confirm: 'Toch uitloggen',
     done: 'Je bent uitgelogd.',
   },
   deletion: {
-    action: 'Verwijder mijn account en gegevens',
+    action: 'Account en gegevens verwijderen',
     title: 'Je account verwijderen?',
     message: 'Dit kun je niet ongedaan maken.',
     removed:
