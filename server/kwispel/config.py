@@ -99,8 +99,8 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
             "pool_size": settings.database_pool_size,
             # Room for the scheduler's jobs, each of which takes two connections.
             "max_overflow": 5,
-            # Below the app's request timeout of 15 s, so that overload is answered with a 503.
-            "pool_timeout": 10,
+            # The app's request timeout: after it, nobody waits for the response.
+            "pool_timeout": 15,
             # JIT compilation takes longer than any of this server's queries.
             "connect_args": {"options": "-c jit=off -c timezone=UTC", **CONNECTION_TIMEOUTS},
         },

@@ -18,7 +18,7 @@ from kwispel.extensions import db
 from kwispel.rate_limits import limiter
 from tests.support.places import create_photo, create_place
 from tests.support.reports import create_report
-from tests.support.users import create_client, create_user
+from tests.support.users import create_auth_headers, create_user
 
 CHECKS = [
     not_a_server_error,
@@ -38,8 +38,8 @@ def caller():
 
 
 @pytest.fixture
-def caller_client(caller):
-    return create_client(caller)
+def auth_headers(caller):
+    return create_auth_headers(caller)
 
 
 @pytest.fixture
@@ -57,14 +57,14 @@ def stored_ids(caller, member):
 
 @schema.parametrize()
 @settings(max_examples=20, suppress_health_check=list(HealthCheck))
-def test_operation_conforms(case, app, caller_client, stored_ids):
+def test_operation_conforms(case, app, auth_headers, stored_ids):
     for name in case.path_parameters.keys() & stored_ids.keys():
         case.path_parameters[name] = str(stored_ids[name])
+    if "bbox" in (case.query or {}):
+        # A random string is hardly ever a valid bbox.
+        case.query["bbox"] = "5,52,6,53"
     limiter.reset()
     db.session.commit()
-    headers = {
-        "Authorization": caller_client.environ_base["HTTP_AUTHORIZATION"],
-        "Accept-Encoding": "identity",
-    }
+    headers = auth_headers | {"Accept-Encoding": "identity"}
 
     Context().run(case.call_and_validate, app=app, headers=headers, checks=CHECKS)

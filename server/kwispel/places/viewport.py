@@ -9,12 +9,13 @@ from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
     CompoundSelect,
     Double,
-    FromClause,
     Integer,
     Select,
+    Subquery,
     Text,
     and_,
     bindparam,
@@ -126,6 +127,6 @@ def overlaps(*west_south_east_north: ColumnElement[Any]) -> ColumnElement[bool]:
     return Place.geometry.bool_op("&&")(func.ST_MakeEnvelope(*west_south_east_north, 4326))
 
 
-def build_json_array(rows: FromClause) -> ColumnElement[Any]:
+def build_json_array(rows: CTE | Subquery) -> ColumnElement[Any]:
     array = func.coalesce(func.json_agg(rows.table_valued()), func.json_build_array())
     return select(array).scalar_subquery()

@@ -24,7 +24,7 @@ from tests.support.places import (
     create_place,
     offset_position,
 )
-from tests.support.users import create_client
+from tests.support.users import create_auth_headers, create_client
 
 WORKER_COUNT = 2
 
@@ -118,11 +118,10 @@ class TestUnderGunicorn:
         for socket in sockets:
             socket.close()
 
-    def test_new_place_reaches_every_socket(self, server, sockets, member_client):
-        headers = {"Authorization": member_client.environ_base["HTTP_AUTHORIZATION"]}
+    def test_new_place_reaches_every_socket(self, server, sockets, member):
         body = build_place_body()
 
-        requests.post(f"{server.url}/places", json=body, headers=headers)
+        requests.post(f"{server.url}/places", json=body, headers=create_auth_headers(member))
 
         for socket in sockets:
             socket.wait_for_event(["place_changed", {"id": body["id"], **UTRECHT}])

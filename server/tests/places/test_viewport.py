@@ -5,6 +5,7 @@ from hypothesis import strategies as st
 from tests.support.places import (
     UTRECHT,
     build_rectangle,
+    create_photo,
     create_place,
     create_scattered_places,
     offset_position,
@@ -44,6 +45,28 @@ def test_zone_with_only_a_corner_inside_is_listed(guest_client):
     bbox = format_bbox(offset_position(UTRECHT, -100, -100), offset_position(UTRECHT, 5, 5))
 
     assert len(get_viewport(guest_client, bbox)["places"]) == 1
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"category": "hospitality", "description": 'Een "bak" \\ 🐕\nwater', "ratings": [5, 4, 4]},
+        {"category": "water_point", "is_closed_in_winter": True, "confirm_count": 3},
+        {
+            "category": "dog_beach",
+            "seasonal": True,
+            "leash_periods": [{"rule": "leashed", "startDate": "03-15", "endDate": "07-15"}],
+            "default_leash_rule": "off_leash",
+        },
+    ],
+    ids=lambda fields: fields["category"],
+)
+def test_json_that_postgresql_renders_equals_that_of_the_schema(guest_client, fields):
+    create_photo(create_place(**fields))
+
+    nearby = guest_client.get("/places/nearby", query_string=UTRECHT).json
+
+    assert get_viewport(guest_client)["places"] == nearby["places"]
 
 
 def test_300_places_are_listed(guest_client, member):
