@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from kwispel.geodata.models import FeatureKind, LabelKind
 
 # Part of the tile version: increase it with any change to the rendering, to bypass every cache.
-STYLE_VERSION = 2
+STYLE_VERSION = 3
 
 WATER = "#B9DCEB"
 LAND = "#F4F4E4"
@@ -17,7 +17,7 @@ LABEL_HALO = "#FFFFFF"
 GRID = "#55524A0C"
 
 # Where no street detail covers it, a faint grid shows that the map moves.
-GRID_MIN_ZOOM = 13
+GRID_MIN_ZOOM = 12
 GRID_SPACING_POINTS = 64
 CASING_WIDTH_POINTS = 0.75
 
@@ -94,7 +94,7 @@ class LabelStyle:
 
 LABEL_STYLES = {
     LabelKind.CITY: LabelStyle(12, "#45423B", 1),
-    LabelKind.TOWN: LabelStyle(11, LABEL, 2),
+    LabelKind.TOWN: LabelStyle(11, LABEL, 3.5),
     LabelKind.VILLAGE: LabelStyle(10, "#66625A", 3),
     LabelKind.STATION: LabelStyle(10, "#4A6785", 4),
     LabelKind.QUARTER: LabelStyle(10, "#736857", 5),
