@@ -88,7 +88,7 @@ export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): Reac
     <EmptyState
       icon={isOffline ? CloudOff : TriangleAlert}
       title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
-      message={describeError(error)}
+      message={isOffline ? t('common.offlineMessage') : describeError(error)}
       action={{ label: t('common.retry'), onPress: onRetry }}
       isCompact={isCompact}
     />

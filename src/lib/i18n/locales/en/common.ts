@@ -15,6 +15,7 @@ export const common = {
   formerMember: 'a former member',
   offline: 'You’re offline. Showing what’s on this phone.',
   offlineTitle: 'No connection',
+  offlineMessage: 'Check your signal and try again.',
   errorTitle: 'That didn’t load',
   textTooShort_one: 'Fill this in.',
   textTooShort_other: 'Use at least {{count}} characters.',

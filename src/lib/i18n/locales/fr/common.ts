@@ -17,6 +17,7 @@ export const common: typeof en.common = {
   formerMember: 'un ancien membre',
   offline: 'Hors ligne. Voici ce qui est sur ce téléphone.',
   offlineTitle: 'Pas de connexion',
+  offlineMessage: 'Vérifiez votre réseau et réessayez.',
   errorTitle: 'Le chargement a échoué',
   textTooShort_one: 'Remplissez ce champ.',
   textTooShort_other: 'Utilisez au moins {{count}} caractères.',

@@ -17,6 +17,7 @@ export const common: typeof en.common = {
   formerMember: 'een oud-lid',
   offline: 'Je bent offline. Je ziet wat op deze telefoon staat.',
   offlineTitle: 'Geen verbinding',
+  offlineMessage: 'Controleer je bereik en probeer het opnieuw.',
   errorTitle: 'Laden is niet gelukt',
   textTooShort_one: 'Vul dit in.',
   textTooShort_other: 'Gebruik minstens {{count}} tekens.',
