@@ -24,7 +24,7 @@ MAX_FILE_BYTES = 10 * 1024 * 1024
 UPLOAD_GRACE_PERIOD = timedelta(minutes=10)
 DELETION_RETRY_DELAY = timedelta(minutes=5)
 
-# Bounds a worker's memory: one decoded image can take 200 MB.
+# Bounds a worker's memory: a PNG of 50 megapixels takes 450 MB to decode.
 decoding_semaphore = BoundedSemaphore(2)
 
 

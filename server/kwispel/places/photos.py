@@ -41,7 +41,8 @@ def prepare_photo(place_id: UUID, file: IO[bytes], user: User) -> StoredImage:
     """Store the image for `add_photo`. Releases every lock, since processing is slow."""
     # A trial run, so that a photo that would be refused costs no processing or storage.
     reserve_photo(place_id, user)
-    db.session.rollback()
+    # Unlike `rollback`, `close` expires no object, which could not be reloaded once deleted.
+    db.session.close()
     return store_image(file)
 
 

@@ -71,7 +71,7 @@ def choose_group_width(bounds: Bounds) -> int:
 def build_statement(filters: PlaceFilters, viewer: ViewerKey | None) -> Select[str]:
     conditions = [is_place_visible(viewer), *build_filter_conditions(filters)]
     clusters = select_clusters(conditions).cte()
-    places = select_summaries(viewer).where(overlaps(WEST, SOUTH, EAST, NORTH), *conditions)
+    places = select_summaries(viewer).where(overlaps_box(WEST, SOUTH, EAST, NORTH), *conditions)
     place_count = select(func.sum(clusters.c["count"])).scalar_subquery()
     nothing = func.json_build_array()
     # PostgreSQL runs only the branch that applies.
@@ -88,17 +88,17 @@ def build_statement(filters: PlaceFilters, viewer: ViewerKey | None) -> Select[s
 
 
 def select_clusters(conditions: list[ColumnElement[bool]]) -> CompoundSelect[Any, Any, int]:
-    """Group the places that `overlaps` selects, reading nearly all from the covering index."""
+    """Group the places that `overlaps_box` selects, reading nearly all from the covering index."""
     is_centroid_inside = and_(
         Place.cell_x.between(convert_to_cell(WEST), convert_to_cell(EAST)),
         Place.cell_y.between(convert_to_cell(SOUTH), convert_to_cell(NORTH)),
     )
     # A zone whose centroid is outside the viewport can only reach into it across an edge.
     crosses_edge = or_(
-        overlaps(WEST, SOUTH, WEST, NORTH),
-        overlaps(EAST, SOUTH, EAST, NORTH),
-        overlaps(WEST, SOUTH, EAST, SOUTH),
-        overlaps(WEST, NORTH, EAST, NORTH),
+        overlaps_box(WEST, SOUTH, WEST, NORTH),
+        overlaps_box(EAST, SOUTH, EAST, NORTH),
+        overlaps_box(WEST, SOUTH, EAST, SOUTH),
+        overlaps_box(WEST, NORTH, EAST, NORTH),
     )
     groups = (
         select(
@@ -123,7 +123,7 @@ def convert_to_cell(degrees: ColumnElement[Any]) -> ColumnElement[int]:
     return cast(degrees * CELLS_PER_DEGREE, Integer)
 
 
-def overlaps(*west_south_east_north: ColumnElement[Any]) -> ColumnElement[bool]:
+def overlaps_box(*west_south_east_north: ColumnElement[Any]) -> ColumnElement[bool]:
     return Place.geometry.bool_op("&&")(func.ST_MakeEnvelope(*west_south_east_north, 4326))
 
 

@@ -7,7 +7,7 @@ def list_titles(client, path, **parameters):
     return [place["title"] for place in client.get(path, query_string=parameters).json["places"]]
 
 
-def search(client, text, **position):
+def search_titles(client, text, **position):
     return list_titles(client, "/places/search", q=text, **position)
 
 
@@ -16,14 +16,14 @@ def test_search_ignores_case_accents_punctuation_and_word_order(guest_client, te
     create_place(title="Café 't Hoekje")
     create_place(title="De Bosrand")
 
-    assert search(guest_client, text) == ["Café 't Hoekje"]
+    assert search_titles(guest_client, text) == ["Café 't Hoekje"]
 
 
 @pytest.mark.parametrize("text", ["%", "_", "🐕", "\\", "k%n"])
 def test_wildcard_is_not_a_pattern(guest_client, text):
     create_place(title="De Bosrand")
 
-    assert search(guest_client, text) == []
+    assert search_titles(guest_client, text) == []
 
 
 @pytest.mark.parametrize("text", ["", "\0", "a" * 101])
@@ -35,14 +35,14 @@ def test_title_that_starts_with_the_text_comes_first(guest_client):
     create_place(title="Achter het bos")
     create_place(title="Bospad", point=offset_position(UTRECHT, 9000))
 
-    assert search(guest_client, "bos", **UTRECHT) == ["Bospad", "Achter het bos"]
+    assert search_titles(guest_client, "bos", **UTRECHT) == ["Bospad", "Achter het bos"]
 
 
 def test_equal_matches_are_ordered_by_distance(guest_client):
     create_place(title="Bos A", point=offset_position(UTRECHT, 9000))
     create_place(title="Bos B")
 
-    assert search(guest_client, "bos", **UTRECHT) == ["Bos B", "Bos A"]
+    assert search_titles(guest_client, "bos", **UTRECHT) == ["Bos B", "Bos A"]
 
 
 def test_nearby_is_ordered_by_metres_and_not_degrees(guest_client):

@@ -65,7 +65,7 @@ def list_revealing_reads(reads, viewer, photo):
     return [read for read in reads if read(client, photo)]
 
 
-def block(blocker, blocked):
+def create_block(blocker, blocked):
     db.session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))
     db.session.commit()
 
@@ -127,34 +127,34 @@ def test_moderator_sees_a_hidden_photo(moderator):
 
 def test_blocker_sees_no_unverified_place_of_the_blocked_member(member):
     photo = create_photo()
-    block(member, photo.place.author)
+    create_block(member, photo.place.author)
 
     assert list_revealing_reads(PLACE_READS, member, photo) == []
 
 
 def test_blocker_sees_a_verified_place_of_the_blocked_member(member):
     photo = create_photo(create_place(confirm_count=3))
-    block(member, photo.place.author)
+    create_block(member, photo.place.author)
 
     assert list_revealing_reads(PLACE_READS, member, photo) == PLACE_READS
 
 
 def test_blocker_sees_no_photo_of_the_blocked_member(member):
     photo = create_photo()
-    block(member, photo.uploader)
+    create_block(member, photo.uploader)
 
     assert list_revealing_reads([*PHOTO_READS, is_thumbnail], member, photo) == []
 
 
 def test_block_hides_nothing_from_the_blocked_member(member):
     photo = create_photo()
-    block(photo.place.author, member)
+    create_block(photo.place.author, member)
 
     assert list_revealing_reads(PLACE_READS, member, photo) == PLACE_READS
 
 
 def test_moderator_can_open_what_they_blocked(moderator):
     photo = create_photo()
-    block(moderator, photo.place.author)
+    create_block(moderator, photo.place.author)
 
     assert list_revealing_reads(PLACE_READS, moderator, photo) == [has_detail, has_media]
