@@ -6,7 +6,8 @@ from sqlalchemy import Text, cast, func, select
 
 from kwispel.auth.models import Role, User
 from kwispel.extensions import db
-from kwispel.media.service import delete_due_media
+from kwispel.media.service import delete_due_media, store_image
+from kwispel.places import photos as photo_service
 from kwispel.places.live_updates import open_listener
 from kwispel.profile import deletion
 from tests.support.concurrency import run_concurrently
@@ -132,6 +133,16 @@ def test_failed_deletion_removes_nothing(member, member_client, guest_client, mo
 
     assert member_client.delete("/me").status_code == 500
     assert guest_client.get(f"/places/{place.id}").status_code == 200
+
+
+def test_upload_is_refused_when_the_account_is_deleted_during_it(member_client, monkeypatch):
+    def delete_account_and_store_image(file):
+        member_client.delete("/me")
+        return store_image(file)
+
+    monkeypatch.setattr(photo_service, "store_image", delete_account_and_store_image)
+
+    assert upload_photo(member_client, create_place()).status_code == 401
 
 
 @pytest.mark.parametrize("_attempt", range(3))
