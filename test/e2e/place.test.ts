@@ -152,6 +152,23 @@ it('a phone set to New York time judges leash rules by Amsterdam time', async ()
   await page.getByText('Off-leash now, until 10:00', { exact: true }).waitFor();
 });
 
+it('a sheet that was dragged open stays open when a refusal appears', async () => {
+  const place = await createPlaceByAnother();
+  const member = await createMember(harness);
+  const device = await openPlace(place, { member, position: offsetPosition(place.centroid, 5000) });
+  const { page } = device;
+  await page.getByText(/^Water point ·/).hover();
+  await page.mouse.down();
+  await page.mouse.move(150, 200, { steps: 20 });
+  await page.mouse.up();
+
+  await pressButton(device, 'place.confirm.action');
+
+  await page.getByText(/too far away/).waitFor();
+  await waitForPlaceSheet(device);
+  await page.getByRole('button', { name: 'Show more of the map' }).waitFor();
+});
+
 it('a double tap zooms in on a photo', async () => {
   const place = await createPlaceByAnother();
   await addPhoto(await createMember(harness), place);

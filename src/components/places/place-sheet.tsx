@@ -9,7 +9,9 @@ import {
   View,
   type LayoutChangeEvent,
 } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { EmptyState, ErrorState } from '@/components/ui/list-states';
 import { SheetBackground } from '@/components/ui/sheet-background';
@@ -29,6 +31,7 @@ const MAX_PEEK_FRACTION = 0.5;
 const MAX_FITTED_FRACTION = 0.75;
 const PEEK_INDEX = 0;
 const EXPANDED_INDEX = 1;
+const INDEX_TOLERANCE = 0.01;
 /** A sideways swipe on the photos stays within this, so it does not move the sheet. */
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
 
@@ -73,26 +76,43 @@ function SheetBody({
   return <PlaceSkeleton />;
 }
 
-/** Expands as far as the content that `fitContent` measures. */
+/**
+ * Expands as far as the content that `fitContent` measures.
+ *
+ * After a drag that ends exactly on its highest snap point, the library keeps its previous index: it
+ * calls no `onChange`, and would return to that index when `snapPoints` change. So `isExpanded`
+ * follows the position, and the height stays as it is while expanded.
+ */
 function useSnapPoints() {
   const windowHeight = useWindowDimensions().height;
   const peekHeight = usePlaceSheetPeekHeight();
-  const [fittedHeight, setFittedHeight] = useState(peekHeight + sizes.control);
-  const expandedHeight = fittedHeight > windowHeight * MAX_FITTED_FRACTION ? '100%' : fittedHeight;
-  const snapPoints = useMemo(() => [peekHeight, expandedHeight], [peekHeight, expandedHeight]);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const animatedIndex = useSharedValue(-1);
 
-  // The sheet only grows, or its buttons would move with every message that comes and goes.
-  const fitContent = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    setFittedHeight((height) => Math.max(height, SHEET_HANDLE_HEIGHT + Math.ceil(layout.height)));
+  useAnimatedReaction(
+    () => animatedIndex.get() > EXPANDED_INDEX - INDEX_TOLERANCE,
+    (isAtTop, wasAtTop) => {
+      if (isAtTop !== wasAtTop) scheduleOnRN(setIsExpanded, isAtTop);
+    },
+  );
 
-  return { snapPoints, fitContent };
+  const snapPoints = useMemo(() => {
+    const height = Math.max(SHEET_HANDLE_HEIGHT + contentHeight, peekHeight + sizes.control);
+    return [peekHeight, height > windowHeight * MAX_FITTED_FRACTION ? '100%' : height];
+  }, [contentHeight, peekHeight, windowHeight]);
+
+  const fitContent = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (!isExpanded) setContentHeight(Math.ceil(layout.height));
+  };
+
+  return { snapPoints, animatedIndex, isExpanded, fitContent };
 }
 
 export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { snapPoints, fitContent } = useSnapPoints();
+  const { snapPoints, animatedIndex, isExpanded, fitContent } = useSnapPoints();
   const sheetRef = useRef<BottomSheet>(null);
-  const [isExpanded, setIsExpanded] = useState(false);
 
   // The sheet calls `onClose` once it has slid away.
   const slideAway = useCallback(() => sheetRef.current?.close(), []);
@@ -112,7 +132,7 @@ export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
       enableDynamicSizing={false}
       enablePanDownToClose
       activeOffsetY={DRAG_THRESHOLD}
-      onChange={(index) => setIsExpanded(index === EXPANDED_INDEX)}
+      animatedIndex={animatedIndex}
       onClose={onClose}
     >
       <View testID="place-sheet" onAccessibilityEscape={slideAway} style={styles.sheet}>

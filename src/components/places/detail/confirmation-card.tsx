@@ -9,6 +9,7 @@ import { REQUIRED_CONFIRMATION_COUNT } from '@/constants/limits';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useConfirmation } from '@/hooks/use-confirmation';
 import { useIsOnline } from '@/hooks/use-is-online';
+import type { ApiError } from '@/lib/api/errors';
 import type { PlaceSummary } from '@/lib/api/types';
 import { describeError } from '@/lib/i18n/describe-error';
 import { getPlatform } from '@/platform/current';
@@ -28,6 +29,24 @@ function findObstacle({ isAuthor, hasConfirmed }: ConfirmationCardProps, isOnlin
   return isOnline ? null : 'place.confirm.offline';
 }
 
+function Refusal({ refusal }: { refusal: ApiError }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.refusal}>
+      <Text role="alert" variant="label" color={colors.error}>
+        {describeError(refusal)}
+      </Text>
+      {refusal.code === 'location_imprecise' && (
+        <Button
+          variant="secondary"
+          label={t('common.openSettings')}
+          onPress={() => void getPlatform().openSettings()}
+        />
+      )}
+    </View>
+  );
+}
+
 export function ConfirmationCard(props: ConfirmationCardProps): ReactNode {
   const { place, hasConfirmed } = props;
   const { t } = useTranslation();
@@ -38,13 +57,15 @@ export function ConfirmationCard(props: ConfirmationCardProps): ReactNode {
   const counts = { count: place.confirmCount, required: REQUIRED_CONFIRMATION_COUNT };
 
   const handleConfirm = () => {
-    // At rest the sheet can show the button without the answer below it.
+    // At rest the sheet can show the button without the rest of this card.
     sheet.expand();
     confirm();
   };
 
   return (
     <View style={[styles.card, isVerified && styles.verified]}>
+      {/* Above the button, which can be the last thing in view on a small phone. */}
+      {refusal && !obstacle && <Refusal refusal={refusal} />}
       <View style={styles.row}>
         <View style={styles.progress}>
           <ConfirmationRing confirmCount={place.confirmCount} isVerified={isVerified} />
@@ -68,20 +89,6 @@ export function ConfirmationCard(props: ConfirmationCardProps): ReactNode {
           />
         )}
       </View>
-      {refusal && !obstacle && (
-        <View style={styles.refusal}>
-          <Text role="alert" variant="label" color={colors.error}>
-            {describeError(refusal)}
-          </Text>
-          {refusal.code === 'location_imprecise' && (
-            <Button
-              variant="secondary"
-              label={t('common.openSettings')}
-              onPress={() => void getPlatform().openSettings()}
-            />
-          )}
-        </View>
-      )}
     </View>
   );
 }

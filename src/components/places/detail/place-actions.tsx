@@ -64,7 +64,7 @@ export function PlaceActions({ place, isPublic }: PlaceActionsProps): ReactNode 
         style={styles.navigate}
       />
       {isPublic && (
-        <>
+        <View style={styles.secondary}>
           <Button
             variant="secondary"
             label={t('place.share')}
@@ -73,7 +73,7 @@ export function PlaceActions({ place, isPublic }: PlaceActionsProps): ReactNode 
             style={styles.share}
           />
           <BookmarkButton place={place} />
-        </>
+        </View>
       )}
     </View>
   );
@@ -82,5 +82,6 @@ export function PlaceActions({ place, isPublic }: PlaceActionsProps): ReactNode 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   navigate: { flexGrow: 10 },
+  secondary: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   share: { flexGrow: 1 },
 });

@@ -43,8 +43,8 @@ export function PlaceHeader({
       </View>
       <View style={styles.badges}>
         <StatusBadge status={isWaiting ? 'waiting' : place.status} />
-        <LeashBadge place={place} />
         {!isWaiting && <RatingSummary place={place} />}
+        <LeashBadge place={place} />
       </View>
     </View>
   );

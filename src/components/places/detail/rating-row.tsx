@@ -19,7 +19,7 @@ interface RatingRowProps {
 export function RatingRow({ ownRating, onRate }: RatingRowProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const label = t(ownRating === null ? 'place.rating.invitation' : 'place.rating.own');
+  const label = t('place.rating.own');
 
   const handlePress = (stars: number) => {
     playSelectionHaptic();

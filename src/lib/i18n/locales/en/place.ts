@@ -40,7 +40,6 @@ export const place = {
   },
   rating: {
     own: 'Your rating',
-    invitation: 'Rate this place',
     stars_one: '{{count}} star',
     stars_other: '{{count}} stars',
     offline: 'You need a connection to rate.',

@@ -31,7 +31,7 @@ export const leash: typeof en.leash = {
   everyDay: 'Tous les jours',
   period: '{{when}} : {{rule}}',
   otherwise: 'Le reste du temps : {{rule}}',
-  signs: 'Les panneaux sur place font toujours foi.',
+  signs: 'Les panneaux sur place font foi.',
   editor: {
     label: 'Quelle règle, et quand ?',
     hint: 'Avec des dates, chacun voit aussitôt si son chien peut courir librement.',

@@ -42,7 +42,6 @@ export const place: typeof en.place = {
   },
   rating: {
     own: 'Votre note',
-    invitation: 'Notez ce lieu',
     stars_one: '{{count}} étoile',
     stars_other: '{{count}} étoiles',
     offline: 'Il faut une connexion pour noter.',

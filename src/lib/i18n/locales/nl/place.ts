@@ -42,7 +42,6 @@ export const place: typeof en.place = {
   },
   rating: {
     own: 'Jouw score',
-    invitation: 'Geef een score',
     stars_one: '{{count}} ster',
     stars_other: '{{count}} sterren',
     offline: 'Om te beoordelen heb je verbinding nodig.',
