@@ -4,13 +4,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { MediaImage } from './media-image';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { Photo } from '@/lib/api/types';
 import type { Size } from '@/lib/geometry/viewport';
 
+import { MediaImage } from './media-image';
 import { useZoom } from './use-zoom';
 
 interface PhotoPageProps {

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 // Inside a sheet, only this list scrolls sideways on Android.
 import { FlatList } from 'react-native-gesture-handler';
 
-import { MediaImage } from './media-image';
 import { StatusBadge } from '@/components/places/status-badge';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -19,6 +18,7 @@ import { describePhoto } from '@/lib/places/describe-photo';
 import { showToast } from '@/lib/toast';
 import { addPhotosToPlace } from '@/lib/uploads/add-photos';
 
+import { MediaImage } from './media-image';
 import { WaitingPhotoTile } from './waiting-photo-tile';
 
 export const PHOTO_STRIP_HEIGHT = 112;

@@ -103,7 +103,8 @@ function useSnapPoints() {
   }, [contentHeight, peekHeight, windowHeight]);
 
   const fitContent = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    if (!isExpanded) setContentHeight(Math.ceil(layout.height));
+    // A covered screen can report an empty layout.
+    if (!isExpanded && layout.height > 0) setContentHeight(Math.ceil(layout.height));
   };
 
   return { snapPoints, animatedIndex, isExpanded, fitContent };
