@@ -7,8 +7,15 @@ import {
   startAdding,
   tapVertices,
 } from '../../dev/harness/place-editor';
-import { getPlaceSheet } from '../../dev/harness/place-sheet';
-import { buildSquare, createUnusedPosition, SAMPLE_PHOTO_PATH } from '../../dev/harness/places';
+import { expandPlaceSheet, getPlaceSheet } from '../../dev/harness/place-sheet';
+import {
+  addConfirmations,
+  buildSquare,
+  createUnusedPosition,
+  createZone,
+  getPlace,
+  SAMPLE_PHOTO_PATH,
+} from '../../dev/harness/places';
 import { fillField, pressButton } from '../../dev/harness/sign-in';
 
 import { setUpHarness } from './support/harness';
@@ -108,4 +115,28 @@ it('stores a place once when the response to it is lost', async () => {
 
   await getPlaceSheet(device).getByText('0 of 3 confirmations').waitFor();
   expect((await getContributions(member)).places).toHaveLength(1);
+});
+
+it('changes nothing but the name when a confirmed, seasonal zone is renamed', async () => {
+  const member = await createMember(harness);
+  const zone = await createZone(member, {
+    seasonal: true,
+    leashPeriods: [{ rule: 'leashed', startDate: '03-15', endDate: '07-15' }],
+    defaultLeashRule: 'off_leash',
+  });
+  await addConfirmations(harness, zone, 1);
+  const device = await harness.openDevice({ member, path: `/p/${zone.id}` });
+  await expandPlaceSheet(device);
+  await pressButton(device, 'common.edit');
+  await fillField(device, 'contribute.form.name', 'De Grote Wei');
+
+  await pressButton(device, 'contribute.edit.submit');
+
+  await getPlaceSheet(device).getByText('De Grote Wei').waitFor();
+  expect(await getPlace(member.api, zone.id)).toEqual({
+    ...zone,
+    title: 'De Grote Wei',
+    confirmCount: 1,
+    updatedAt: expect.any(String),
+  });
 });

@@ -1,4 +1,4 @@
-import { moveMap } from '../../harness/map';
+import { locateMap, moveMap } from '../../harness/map';
 import { createMember } from '../../harness/members';
 import {
   chooseOption,
@@ -71,6 +71,11 @@ export const scenes: Scenes = {
     await pressButton(device, 'contribute.zone.undo');
     const { lat, lon } = offsetPosition(MEADOW, 20, -170);
     await tapVertices(device, [[lon, lat]]);
+    const firstCorner = device.page.getByLabel(device.t('contribute.zone.corner', { number: 1 }));
+    await firstCorner.dragTo(locateMap(device.page), {
+      targetPosition: { x: 40, y: 280 },
+      steps: 5,
+    });
     await capture('valid');
     await device.page.getByLabel(device.t('contribute.zone.corner', { number: 2 })).click();
     await capture('selected');
@@ -111,7 +116,7 @@ export const scenes: Scenes = {
     await expandPlaceSheet(device);
     await pressButton(device, 'common.edit');
     await capture('form');
-    await device.page.getByText(device.t('contribute.form.change'), { exact: true }).click();
+    await device.page.getByText(device.t('contribute.form.change'), { exact: true }).last().click();
     await capture('category');
     await pressButton(device, 'common.category.dog_beach');
     await capture('outline');

@@ -1,7 +1,14 @@
+import type { Route } from 'playwright-core';
+
 import type { Device } from '../../harness/device';
-import { createMember, signInAs } from '../../harness/members';
+import { createMember, getData, signInAs } from '../../harness/members';
 import { fillPointForm, openContributions, pickPhotoFiles } from '../../harness/place-editor';
-import { createPlace, offsetPosition, SAMPLE_PHOTO_PATH } from '../../harness/places';
+import {
+  createPlace,
+  createUnusedPosition,
+  offsetPosition,
+  SAMPLE_PHOTO_PATH,
+} from '../../harness/places';
 import { pressButton } from '../../harness/sign-in';
 import type { Scenes } from '../scene';
 
@@ -14,6 +21,10 @@ function openPhotosTab({ page, t }: Device): Promise<void> {
 async function saveAndCloseSheet(device: Device): Promise<void> {
   await pressButton(device, 'contribute.form.submit');
   await device.page.getByTestId('place-sheet').getByLabel(device.t('common.close')).click();
+}
+
+function refuseRequest(route: Route, status: number, code: string, details = {}): Promise<void> {
+  return route.fulfill({ status, json: { code, details } });
 }
 
 export const scenes: Scenes = {
@@ -64,7 +75,7 @@ export const scenes: Scenes = {
     await saveAndCloseSheet(device);
     await page.route('**/places', (route) =>
       route.request().postDataJSON().category === 'shop'
-        ? route.fulfill({ status: 422, json: { code: 'outside_coverage', details: {} } })
+        ? refuseRequest(route, 422, 'outside_coverage')
         : route.continue(),
     );
     await page.evaluate((key) => localStorage.setItem(key, '{'), `kwispel.upload.${member.id}.1`);
@@ -79,5 +90,30 @@ export const scenes: Scenes = {
     await capture('actions');
     await pressButton(device, 'common.edit');
     await capture('edit');
+  },
+
+  async delayed({ server, openDevice, capture }) {
+    const member = await createMember(server);
+    const device = await openDevice({ member, position: createUnusedPosition() });
+    const { page } = device;
+    await page.route('**/photos', (route) => refuseRequest(route, 409, 'photo_limit_reached'));
+    await fillPointForm(device, 'wash_area', 'Hondendouche');
+    await pickPhotoFiles(device, [SAMPLE_PHOTO_PATH]);
+    await saveAndCloseSheet(device);
+    await page.route('**/places', (route) => route.abort());
+    await fillPointForm(device, 'shop', 'De Kluif');
+    await saveAndCloseSheet(device);
+    await openContributions(device);
+    await capture('retrying');
+    await page.route('**/places', (route) =>
+      refuseRequest(route, 429, 'rate_limited', { retryAfterSeconds: 18_000 }),
+    );
+    await device.restart();
+    await openContributions(device);
+    await capture('rate-limited');
+    await getData(member.api.DELETE('/auth/session'));
+    await device.setState({ isOnline: false });
+    await device.setState({ isOnline: true });
+    await capture('session-expired');
   },
 };

@@ -1,11 +1,13 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { colors, COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import { measureAreaM2 } from '@/lib/geometry/polygon';
@@ -14,6 +16,25 @@ import type { ZoneFault } from '@/lib/places/draft-location';
 
 import { MapPanel } from './map-panel';
 import type { Outline } from './use-outline';
+
+const MIN_WIDTH_FOR_LABELS = 360;
+
+interface ToolButtonProps {
+  icon: LucideIcon;
+  label: string;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+/** Loses its label where a second row of buttons would take space from the map. */
+function ToolButton(props: ToolButtonProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_WIDTH_FOR_LABELS ? (
+    <IconButton variant="outlined" {...props} />
+  ) : (
+    <Button variant="secondary" {...props} style={styles.button} />
+  );
+}
 
 interface ZonePanelProps {
   outline: Outline;
@@ -47,21 +68,17 @@ export function ZonePanel({ outline, fault, onDone }: ZonePanelProps): ReactNode
         {fault === null && <Check size={22} color={colors.success} />}
       </View>
       <View style={styles.buttons}>
-        <Button
-          variant="secondary"
+        <ToolButton
           icon={Undo}
           label={t('contribute.zone.undo')}
           isDisabled={!outline.canUndo}
           onPress={outline.undo}
-          style={styles.button}
         />
-        <Button
-          variant="secondary"
+        <ToolButton
           icon={Trash}
           label={t('contribute.zone.clear')}
           isDisabled={vertices.length === 0}
           onPress={outline.clear}
-          style={styles.button}
         />
         <Button
           label={t('common.done')}

@@ -14,6 +14,7 @@ interface IconButtonProps {
   color?: string;
   iconSize?: number;
   isFilled?: boolean;
+  isDisabled?: boolean;
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -26,15 +27,16 @@ export function IconButton({
   color = colors.text,
   iconSize = 22,
   isFilled,
+  isDisabled,
   isLoading,
   style,
 }: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}
-      disabled={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
     >
       {isLoading ? (
         <ActivityIndicator color={color} />
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disabled: { opacity: 0.4 },
   plain: { width: sizes.touchTarget, height: sizes.touchTarget },
   outlined: { borderWidth: 1, borderColor: colors.border, borderRadius: radii.control },
   floating: {

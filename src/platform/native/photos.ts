@@ -6,14 +6,16 @@ import { MAX_PHOTO_SIDE_PX, PHOTO_JPEG_QUALITY } from '@/constants/limits';
 
 import type { PhotoService } from '../photos';
 
-function getDirectory(): Directory {
-  const directory = new Directory(Paths.document, 'uploads');
+const DIRECTORY_NAME = 'uploads';
+
+function ensureDirectory(): Directory {
+  const directory = new Directory(Paths.document, DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return directory;
 }
 
 function getFile(fileName: string): File {
-  return new File(getDirectory(), fileName);
+  return new File(Paths.document, DIRECTORY_NAME, fileName);
 }
 
 function listUris({ assets }: ImagePicker.ImagePickerResult): string[] {
@@ -52,13 +54,13 @@ export const photos: PhotoService = {
     const { uri } = await image
       .saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY })
       .finally(() => image.release());
-    await new File(uri).move(getFile(fileName));
+    await new File(uri).move(new File(ensureDirectory(), fileName));
   },
 
   getFileUri: (fileName) => getFile(fileName).uri,
 
   listFileNames: async () =>
-    getDirectory()
+    ensureDirectory()
       .list()
       .map(({ name }) => name),
 
