@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+
+import { i18n } from './i18n';
+import { showToast } from './toast';
 
 // Android cannot read back a stored value over 2 MB, and a character can take more than one byte.
 const MAX_STORED_CHARACTER_COUNT = 900_000;
@@ -15,9 +18,38 @@ interface PersistedStoreOptions<State> {
   migrate?: (storedState: unknown, storedVersion: number) => unknown;
   /** Selects the part of the state to store. */
   partialize?: (state: State) => State;
+  /** True for data that exists nowhere else, as opposed to a cache or a setting. */
+  isUserContent?: boolean;
 }
 
 const hydrators: (() => Promise<void> | void)[] = [];
+const unreadKeys = new Set<string>();
+
+const cacheStorage: StateStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  // The state stays in memory, and its next change stores all of it.
+  setItem: (key, text) => AsyncStorage.setItem(key, text).catch(() => undefined),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+};
+
+async function readUserContent(key: string): Promise<string | null> {
+  unreadKeys.add(key);
+  const text = await AsyncStorage.getItem(key);
+  unreadKeys.delete(key);
+  return text;
+}
+
+async function writeUserContent(key: string, text: string): Promise<void> {
+  if (unreadKeys.has(key)) throw new Error(`Reading "${key}" failed, so a write would erase it.`);
+  await AsyncStorage.setItem(key, text);
+}
+
+const userContentStorage: StateStorage = {
+  ...cacheStorage,
+  getItem: readUserContent,
+  setItem: (key, text) =>
+    writeUserContent(key, text).catch(() => showToast(i18n.t('contribute.storageFailed'))),
+};
 
 /** A store that is saved on the device. Stored data that fails `schema` gives `initialState`. */
 export function createPersistedStore<State extends object>({
@@ -27,6 +59,7 @@ export function createPersistedStore<State extends object>({
   initialState,
   migrate = () => undefined,
   partialize = (state) => state,
+  isUserContent = false,
 }: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist<State, [], [], unknown>(() => initialState, {
@@ -34,7 +67,7 @@ export function createPersistedStore<State extends object>({
       version,
       migrate,
       partialize,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => (isUserContent ? userContentStorage : cacheStorage)),
       merge: (storedState) => schema.safeParse(storedState).data ?? initialState,
       skipHydration: true,
     }),
@@ -45,6 +78,18 @@ export function createPersistedStore<State extends object>({
 
 export async function hydratePersistedStores(): Promise<void> {
   await Promise.all(hydrators.map((hydrateStore) => hydrateStore()));
+}
+
+/** True when the device holds user content that this run of the app could not read. */
+export function hasUnreadUserContent(): boolean {
+  return unreadKeys.size > 0;
+}
+
+/** Parses an array and omits its invalid items, where `z.array` would reject all of it. */
+export function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(z.unknown())
+    .transform((items) => items.flatMap((item) => itemSchema.safeParse(item).data ?? []));
 }
 
 /** Returns the leading `items` that fit in one stored value. */

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getProfile } from '@/lib/auth/session';
@@ -285,6 +286,16 @@ describe('deleting the account', () => {
 
     await findGuestCard();
     expect(uploadStore.getState().uploads).toEqual([]);
+  });
+
+  it('leaves a guest when the queued uploads cannot be removed', async () => {
+    const { user } = await renderMemberProfile();
+    await queuePlace(user);
+    jest.mocked(AsyncStorage.multiRemove).mockRejectedValueOnce(new Error('The disk is busy.'));
+
+    await confirmDeletion();
+
+    expect(await findGuestCard()).toBeOnTheScreen();
   });
 
   it('keeps the session when it fails', async () => {

@@ -2,10 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { PlaceMarker } from '@/components/map/place-marker';
-import { endSession, getProfile } from '@/lib/auth/session';
+import { queryClient } from '@/lib/api/query-client';
+import { endSession, getProfile, profileStore } from '@/lib/auth/session';
+import { removeCachedPlaces } from '@/lib/places/place-cache';
+import { getPlaceKey } from '@/lib/places/queries';
+import { ratePlace } from '@/lib/places/writes';
 
 import { DEFAULT_POSITION, offsetPosition } from '../../dev/fake-api';
 import { findMarker, moveMap, queryMarker } from '../support/map';
+import { renderPlace } from '../support/place-sheet';
 import { UTRECHT } from '../support/platform';
 import {
   fakeApi,
@@ -14,6 +19,7 @@ import {
   returnToForeground,
   setOnline,
 } from '../support/render-app';
+import { pressButton } from '../support/sign-in';
 
 async function renderMapWithPlace(options = {}) {
   const place = fakeApi.createPlace({ title: 'Kraan' });
@@ -89,6 +95,47 @@ describe('refresh', () => {
     expect(queryMarker('Kraan')).toBeNull();
   });
 
+  it('removes the stored detail of a place that is no longer listed', async () => {
+    const place = fakeApi.createPlace({ title: 'Kraan' });
+    await renderPlace(place);
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('kwispel.queries')).toMatch('Kraan'),
+    );
+    await pressButton('Close');
+    fakeApi.store.places.delete(place.id);
+
+    await returnToForeground();
+
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('kwispel.queries')).not.toMatch('Kraan'),
+    );
+  });
+
+  it('loads evicted places again on a return to their viewport', async () => {
+    fakeApi.createPlace({ title: 'Far away', point: UTRECHT });
+    await renderMapWithPlace();
+    await moveMap(UTRECHT);
+    await findMarker('Far away');
+    await moveMap(DEFAULT_POSITION);
+    await act(async () => removeCachedPlaces(() => true));
+
+    await moveMap(UTRECHT);
+
+    expect(await findMarker('Far away')).toBeOnTheScreen();
+  });
+
+  it('discards a pending response that a live update has outdated', async () => {
+    await renderMapWithPlace();
+    const requestCount = fakeApi.listRequests('GET /places').length;
+    fakeApi.holdRequests('GET /places', { count: 1, afterCommit: true });
+    await moveMap(UTRECHT);
+    await waitFor(() => expect(fakeApi.listRequests('GET /places')).toHaveLength(requestCount + 1));
+
+    fakeApi.publishPlaceChange(fakeApi.createPlace({ title: 'New', point: UTRECHT }));
+
+    expect(await findMarker('New')).toBeOnTheScreen();
+  });
+
   it('shows a place that another device adds', async () => {
     await renderMapWithPlace();
     const point = offsetPosition(DEFAULT_POSITION, 400);
@@ -134,6 +181,29 @@ describe('accounts', () => {
     await act(endSession);
 
     expect(queryMarker('Kraan')).toBeNull();
+  });
+
+  it('shows a guest no rating whose response arrives after the sign-out', async () => {
+    const place = fakeApi.createPlace();
+    await renderPlace(place, { user: fakeApi.createUser() });
+    const releaseResponse = fakeApi.holdRequests('PUT /places/:id/rating', { afterCommit: true });
+    const rating = ratePlace(place.id, 4);
+    await waitFor(() => expect(fakeApi.findPlace(place.id).ratingSum).toBe(4));
+    await act(endSession);
+
+    releaseResponse();
+    await act(() => rating);
+
+    expect(queryClient.getQueryData(getPlaceKey(place.id))?.ownRating).not.toBe(4);
+  });
+
+  it('ends a session whose stored token and profile belong to different members', async () => {
+    await renderApp({ user: fakeApi.createUser() });
+    await act(async () => profileStore.setState({ profile: fakeApi.createUser() }));
+
+    await restartApp();
+
+    await waitFor(() => expect(getProfile()).toBeNull());
   });
 
   it('continues as a guest when the token is refused on a read', async () => {

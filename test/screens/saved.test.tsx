@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/api/query-client';
@@ -5,8 +6,9 @@ import { removeCachedPlaces } from '@/lib/places/place-cache';
 import { getPlaceKey } from '@/lib/places/queries';
 import { MAX_SAVED_PLACE_COUNT, savedPlacesStore } from '@/lib/places/saved-places';
 
+import { findMarker } from '../support/map';
 import { renderPlace } from '../support/place-sheet';
-import { fakeApi, renderApp, restartApp } from '../support/render-app';
+import { fakeApi, renderApp, restartApp, returnToForeground } from '../support/render-app';
 import { pressButton } from '../support/sign-in';
 
 const openSavedTab = () => fireEventAsync.press(screen.getByLabelText(/^Saved, tab|^Saved$/));
@@ -90,6 +92,34 @@ it('drops a place that was hidden, also for its author', async () => {
   await openSavedTab();
 
   expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
+});
+
+it('drops a hidden place as soon as the map is refreshed', async () => {
+  const place = await savePlace({ title: 'Kraan' });
+  await findMarker('Kraan');
+  getRow(place).hiding = HIDING;
+
+  await returnToForeground();
+
+  await waitFor(() => expect(savedPlacesStore.getState().places).toEqual([]));
+});
+
+it('keeps a place that has left the place cache but still exists', async () => {
+  const place = await savePlace();
+  getRow(place).title = 'New title';
+
+  await act(async () => removeCachedPlaces(() => true));
+
+  await waitFor(() => expect(savedPlacesStore.getState().places[0].title).toBe('New title'));
+});
+
+it('says so when the device cannot store a bookmark', async () => {
+  await renderPlace(fakeApi.createPlace());
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full.'));
+
+  await pressButton('Save place');
+
+  expect(await screen.findByText(/couldn’t store it/)).toBeOnTheScreen();
 });
 
 it('keeps a place whose refresh fails', async () => {

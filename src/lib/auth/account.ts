@@ -7,7 +7,7 @@ import type { Schemas } from '@/lib/api/types';
 import { discardUploadsOf } from '@/lib/uploads/actions';
 import { getPlatform } from '@/platform/current';
 
-import { endSession, getProfile, updateProfile } from './session';
+import { endSession, expireSession, getProfile, getSessionToken, updateProfile } from './session';
 
 const EXPORT_FILE_NAME = 'kwispel-data.json';
 
@@ -15,7 +15,10 @@ const EXPORT_FILE_NAME = 'kwispel-data.json';
 export const profileQuery = queryOptions({
   queryKey: ['profile'],
   queryFn: async ({ signal }) => {
+    const token = getSessionToken();
     const profile = await callApi((client) => client.GET('/me', { signal }));
+    // The token and the profile are stored separately, so a failed write can pair two accounts.
+    if (token && profile.id !== getProfile()?.id) await expireSession(token);
     updateProfile(profile);
     return profile;
   },
@@ -49,6 +52,7 @@ export async function signOut(): Promise<void> {
 
 export async function deleteAccount(userId: string): Promise<void> {
   await callApi((client) => client.DELETE('/me'));
-  await discardUploadsOf(userId);
+  // The account is gone in any case, and no other account can see or send its entries.
+  await discardUploadsOf(userId).catch(() => undefined);
   await endSession();
 }

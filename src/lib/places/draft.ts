@@ -32,11 +32,15 @@ export interface PlaceSubmission {
   photoIds: string[];
 }
 
-const draftStore = createPersistedStore<{ draftByOwnerId: Record<string, PlaceDraft> }>({
+const draftStore = createPersistedStore<{ draftByOwnerId: Partial<Record<string, PlaceDraft>> }>({
   name: 'drafts',
   version: 1,
-  schema: z.object({ draftByOwnerId: z.record(z.string(), draftSchema) }),
+  // One account's invalid draft must not discard those of other accounts.
+  schema: z.object({
+    draftByOwnerId: z.record(z.string(), draftSchema.optional().catch(undefined)),
+  }),
   initialState: { draftByOwnerId: {} },
+  isUserContent: true,
 });
 
 export function getStoredDraft(ownerId: string): PlaceDraft | undefined {
@@ -50,13 +54,13 @@ export function storeDraft(ownerId: string, draft: PlaceDraft): void {
 }
 
 export function removeStoredDraft(ownerId: string): void {
-  const { [ownerId]: _removedDraft, ...draftByOwnerId } = draftStore.getState().draftByOwnerId;
-  draftStore.setState({ draftByOwnerId });
+  const { [ownerId]: removedDraft, ...draftByOwnerId } = draftStore.getState().draftByOwnerId;
+  if (removedDraft) draftStore.setState({ draftByOwnerId });
 }
 
 export function listDraftPhotoIds(): string[] {
   const drafts = Object.values(draftStore.getState().draftByOwnerId);
-  return drafts.flatMap(({ details }) => details.photoIds);
+  return drafts.flatMap((draft) => draft?.details.photoIds ?? []);
 }
 
 export function createEmptyDraft(): PlaceDraft {

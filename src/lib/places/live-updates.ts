@@ -7,6 +7,7 @@ import type { Position } from '@/lib/api/types';
 import { containsPosition, expandBounds, type Bounds } from '@/lib/geometry/bounds';
 import type { Unsubscribe } from '@/platform/types';
 
+import { restartQueries } from './changes';
 import { getCachedPlaces } from './place-cache';
 import { contributionsQuery, getPlaceKey, PLACE_LIST_KEY } from './queries';
 
@@ -27,17 +28,17 @@ function isListAffected(query: Query, change: PlaceChange): boolean {
 }
 
 function refetchAffectedQueries(changes: PlaceChange[]): void {
-  void queryClient.invalidateQueries({
+  void restartQueries({
     queryKey: [PLACE_LIST_KEY],
     predicate: (query) => changes.some((change) => isListAffected(query, change)),
   });
 
   const changedIds = new Set(changes.map(({ id }) => id));
-  for (const id of changedIds) void queryClient.invalidateQueries({ queryKey: getPlaceKey(id) });
+  for (const id of changedIds) void restartQueries({ queryKey: getPlaceKey(id) });
 
   const contributions = queryClient.getQueryData(contributionsQuery.queryKey);
   if (contributions?.places.some(({ id }) => changedIds.has(id))) {
-    void queryClient.invalidateQueries({ queryKey: contributionsQuery.queryKey });
+    void restartQueries({ queryKey: contributionsQuery.queryKey });
   }
 }
 

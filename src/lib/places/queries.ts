@@ -2,12 +2,13 @@ import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/client';
 import { hasErrorCode } from '@/lib/api/errors';
-import type { PlaceDetail, Position, Schemas } from '@/lib/api/types';
+import { queryClient } from '@/lib/api/query-client';
+import type { PlaceDetail, PlaceSummary, Position, Schemas } from '@/lib/api/types';
 import type { Bounds } from '@/lib/geometry/bounds';
 
 import { matchesFilters, type PlaceFilters } from './filters';
 import { isPlaceInBounds } from './geometry';
-import { cachePlaces, removeCachedPlaces } from './place-cache';
+import { cachePlaces, getCachedPlaces, removeCachedPlaces } from './place-cache';
 import { placeSummarySchema } from './stored-schemas';
 
 /** The first element of the key of every query that lists places. */
@@ -19,6 +20,19 @@ function toFilterParameters({ categories, ...flags }: PlaceFilters) {
   return { ...flags, categories: categories.join(',') || undefined };
 }
 
+/** Stores `places`, and removes every other place in scope together with its stored detail. */
+function replaceCachedPlaces(
+  places: PlaceSummary[],
+  isInScope: (place: PlaceSummary) => boolean,
+): void {
+  const listedIds = new Set(places.map(({ id }) => id));
+  for (const place of getCachedPlaces()) {
+    if (listedIds.has(place.id) || !isInScope(place)) continue;
+    queryClient.removeQueries({ queryKey: getPlaceKey(place.id), type: 'inactive' });
+  }
+  cachePlaces(places, isInScope);
+}
+
 export function createViewportQuery(
   bounds: Bounds,
   filters: PlaceFilters,
@@ -28,12 +42,14 @@ export function createViewportQuery(
   return {
     queryKey: [PLACE_LIST_KEY, 'viewport', query],
     meta: { bounds },
+    // The map draws from the place cache, which may have evicted the places of a recent response.
+    staleTime: 0,
     queryFn: async ({ signal }) => {
       const viewport = await callApi((client) =>
         client.GET('/places', { params: { query }, signal }),
       );
       if (viewport.clusters.length === 0) {
-        cachePlaces(
+        replaceCachedPlaces(
           viewport.places,
           (place) => isPlaceInBounds(place, bounds) && matchesFilters(place, filters),
         );

@@ -4,22 +4,27 @@ import { z } from 'zod';
 
 import { queryClient } from '@/lib/api/query-client';
 import type { PlaceSummary } from '@/lib/api/types';
-import { createPersistedStore } from '@/lib/storage';
+import { createLenientArraySchema, createPersistedStore } from '@/lib/storage';
 import type { Unsubscribe } from '@/platform/types';
 
 import { placeCacheStore } from './place-cache';
-import { getPlaceKey } from './queries';
+import { createPlaceQuery, getPlaceKey } from './queries';
 import { placeSummarySchema } from './stored-schemas';
 
 /** This many of the largest places fit in one stored value. */
 export const MAX_SAVED_PLACE_COUNT = 200;
 
+interface PlaceList {
+  places: PlaceSummary[];
+}
+
 /** `places` is ordered by when each was saved, newest first. */
-export const savedPlacesStore = createPersistedStore<{ places: PlaceSummary[] }>({
+export const savedPlacesStore = createPersistedStore<PlaceList>({
   name: 'savedPlaces',
   version: 1,
-  schema: z.object({ places: z.array(placeSummarySchema) }),
+  schema: z.object({ places: createLenientArraySchema(placeSummarySchema) }),
   initialState: { places: [] },
+  isUserContent: true,
 });
 
 function getSavedPlaces(): PlaceSummary[] {
@@ -45,13 +50,23 @@ export function unsavePlace(placeId: string): void {
   setSavedPlaces(getSavedPlaces().filter(({ id }) => id !== placeId));
 }
 
-function copyFromPlaceCache({ places }: { places: PlaceSummary[] }): void {
+function copyFromPlaceCache({ places }: PlaceList): void {
   const cachedById = new Map(places.map((place) => [place.id, place]));
   setSavedPlaces(
     getSavedPlaces()
       .map((place) => cachedById.get(place.id) ?? place)
       .filter(({ status }) => status !== 'hidden'),
   );
+}
+
+/** A place also leaves the cache when it moves or is evicted, so only its own route can tell. */
+function refetchUncachedPlaces(cache: PlaceList, previousCache: PlaceList): void {
+  const cachedIds = new Set(cache.places.map(({ id }) => id));
+  const previousIds = new Set(previousCache.places.map(({ id }) => id));
+  for (const { id } of getSavedPlaces()) {
+    if (previousIds.has(id) && !cachedIds.has(id))
+      void queryClient.prefetchQuery(createPlaceQuery(id));
+  }
 }
 
 function removeMissingPlace(event: QueryCacheNotifyEvent): void {
@@ -64,7 +79,10 @@ function removeMissingPlace(event: QueryCacheNotifyEvent): void {
 
 /** Applies every answer of the server to the saved places, until the result is called. */
 export function startSavedPlaceSync(): Unsubscribe {
-  const stopWatchingCache = placeCacheStore.subscribe(copyFromPlaceCache);
+  const stopWatchingCache = placeCacheStore.subscribe((cache, previousCache) => {
+    copyFromPlaceCache(cache);
+    refetchUncachedPlaces(cache, previousCache);
+  });
   const stopWatchingQueries = queryClient.getQueryCache().subscribe(removeMissingPlace);
   return () => {
     stopWatchingCache();

@@ -1,17 +1,21 @@
 /** Requests that change an existing place. Each updates the caches with the server's answer. */
 import { callApi } from '@/lib/api/client';
 import { hasErrorCode } from '@/lib/api/errors';
-import type { Photo, PlaceDetail } from '@/lib/api/types';
 import { queryClient } from '@/lib/api/query-client';
+import type { Photo, PlaceDetail } from '@/lib/api/types';
+import { getProfile } from '@/lib/auth/session';
 import type { DevicePosition } from '@/platform/types';
 
 import { applyPlaceChange, applyPlaceRemoval, refreshPlace } from './changes';
 import { getPlaceKey } from './queries';
 
-async function applyAnswer(placeId: string, request: Promise<PlaceDetail>): Promise<PlaceDetail> {
+async function applyResponse(placeId: string, request: Promise<PlaceDetail>): Promise<PlaceDetail> {
+  const memberId = getProfile()?.id;
   try {
     const place = await request;
-    applyPlaceChange(place);
+    // The response holds this member's own rating, which the next account must not see.
+    if (getProfile()?.id === memberId) applyPlaceChange(place);
+    else refreshPlace(placeId);
     return place;
   } catch (error) {
     // These refusals show that the cached place is outdated.
@@ -25,7 +29,7 @@ async function applyAnswer(placeId: string, request: Promise<PlaceDetail>): Prom
 export function confirmPlace(placeId: string, position: DevicePosition): Promise<PlaceDetail> {
   const params = { path: { place_id: placeId } };
   const body = { lat: position.lat, lon: position.lon, accuracyM: position.accuracyM };
-  return applyAnswer(
+  return applyResponse(
     placeId,
     callApi((client) => client.POST('/places/{place_id}/confirm', { params, body })),
   );
@@ -33,7 +37,7 @@ export function confirmPlace(placeId: string, position: DevicePosition): Promise
 
 export function ratePlace(placeId: string, stars: number): Promise<PlaceDetail> {
   const params = { path: { place_id: placeId } };
-  return applyAnswer(
+  return applyResponse(
     placeId,
     callApi((client) => client.PUT('/places/{place_id}/rating', { params, body: { stars } })),
   );

@@ -1,5 +1,6 @@
 /** The file of a photo that is in a draft or in the queue. Its name follows from the photo's id. */
 import { listDraftPhotoIds } from '@/lib/places/draft';
+import { hasUnreadUserContent } from '@/lib/storage';
 import { getPlatform } from '@/platform/current';
 
 import { uploadStore } from './store';
@@ -27,5 +28,7 @@ export function removePhotoFiles(photoIds: string[]): Promise<void> {
 
 /** Call this only while no form is open, since an open form's photos may be listed nowhere. */
 export async function removeUnusedPhotoFiles(): Promise<void> {
+  // Any file may belong to a draft that could not be read.
+  if (hasUnreadUserContent()) return;
   await removeFilesIfUnused(await getPlatform().photos.listFileNames());
 }
