@@ -112,6 +112,8 @@ class IdentityIssuer:
 
     def revoke_refresh_token(self) -> str:
         self.authenticate_apple_client()
+        if not request.form["token"].startswith(REFRESH_TOKEN_PREFIX):
+            abort(400, "invalid_request")
         self.revoked_tokens.append(request.form["token"])
         return ""
 

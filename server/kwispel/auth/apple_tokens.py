@@ -81,7 +81,11 @@ def revoke_orphaned_apple_tokens() -> None:
     for refresh_token in orphaned_tokens:
         try:
             post_to_apple("revoke", token=refresh_token.token, token_type_hint="refresh_token")
+        except requests.HTTPError as error:
+            logger.error("Apple refused to revoke a token: %s", error)
+            continue
         except (requests.RequestException, ValueError) as error:
+            # Each further token would wait for the same timeout.
             logger.error("Revoking an Apple token failed: %s", error)
             return
         db.session.execute(delete(AppleRefreshToken).filter_by(id=refresh_token.id))

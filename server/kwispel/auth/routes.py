@@ -1,5 +1,5 @@
 from apiflask import APIBlueprint, EmptySchema
-from flask import Response, request
+from flask import request
 
 from kwispel.auth import email_flows, passwords, providers
 from kwispel.auth.guards import get_current_session, lock_active_user, token_auth
@@ -29,12 +29,6 @@ def throttle_sign_in_attempts() -> None:
     """Every attempt is a POST. Signing out and listing the providers are never refused."""
     if request.method == "POST":
         charge_client_address()
-
-
-@blueprint.after_request
-def forbid_caching(response: Response) -> Response:
-    response.cache_control.no_store = True
-    return response
 
 
 @blueprint.get("/auth/providers")

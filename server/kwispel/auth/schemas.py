@@ -6,12 +6,16 @@ from email_validator import validate_email
 from pydantic import AfterValidator, Field
 
 from kwispel.auth.models import Language, Role
-from kwispel.schemas import RequestModel, ResponseModel, SingleLine
+from kwispel.schemas import INVISIBLE_CHARACTERS, RequestModel, ResponseModel, SingleLine
 
 
 def normalize_email(address: str) -> str:
     """Return `address` in lower-case ASCII, or raise a ValueError when it is not an address."""
-    validated = validate_email(address.strip(), check_deliverability=False, allow_smtputf8=False)
+    visible_address = INVISIBLE_CHARACTERS.sub("", address).strip()
+    validated = validate_email(visible_address, check_deliverability=False, allow_smtputf8=False)
+    # Python's mail library decodes an RFC 2047 encoded word, and would deliver to another mailbox.
+    if "=?" in validated.local_part:
+        raise ValueError('The part before the @-sign cannot contain "=?".')
     return f"{validated.local_part}@{validated.ascii_domain}".lower()
 
 

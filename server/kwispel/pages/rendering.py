@@ -22,8 +22,6 @@ PAGE_HEADERS = {
         "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
     ),
     "Referrer-Policy": "no-referrer",
-    # A cached share page would outlive the hiding of its place.
-    "Cache-Control": "no-store",
 }
 
 

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
-from flask import Response
 
 from kwispel.auth.guards import get_current_user, lock_active_user, token_auth
 from kwispel.auth.schemas import Profile
@@ -9,12 +8,6 @@ from kwispel.profile import account, blocks, deletion, export
 from kwispel.profile.schemas import BlockedMemberList, Contributions, DataExport, ProfileChanges
 
 blueprint = APIBlueprint("profile", __name__, url_prefix="/me")
-
-
-@blueprint.after_request
-def forbid_caching(response: Response) -> Response:
-    response.cache_control.no_store = True
-    return response
 
 
 @blueprint.get("")

@@ -1,11 +1,11 @@
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from functools import partial
 
 from sqlalchemy import func, select
 
 from kwispel.auth.passwords import hash_password
 from kwispel.extensions import db
+from tests.support.concurrency import run_concurrently
 from tests.support.users import create_client, create_user
 
 EMAIL = "sanne@example.nl"
@@ -55,12 +55,5 @@ def count_rows(model):
 
 def post_concurrently(path, bodies):
     """Send all `bodies` at the same moment, and count the responses by status code."""
-    clients = [create_client() for _ in bodies]
-    barrier = Barrier(len(bodies))
-
-    def post_body(client, body):
-        barrier.wait()
-        return client.post(path, json=body).status_code
-
-    with ThreadPoolExecutor(len(bodies)) as executor:
-        return Counter(executor.map(post_body, clients, bodies))
+    requests = [partial(create_client().post, path, json=body) for body in bodies]
+    return Counter(response.status_code for response in run_concurrently(requests))

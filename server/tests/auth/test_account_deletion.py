@@ -1,4 +1,4 @@
-"""The parts of deleting an account that this package provides."""
+"""What deleting an account does to its sign-in data."""
 
 import pytest
 
@@ -14,9 +14,10 @@ from kwispel.auth.models import (
     User,
     UserSession,
 )
-from kwispel.auth.users import delete_user, find_user
+from kwispel.auth.users import find_user
 from kwispel.extensions import db
 from tests.auth.helpers import EMAIL, count_rows, post_as_guest, request_link
+from tests.support.users import create_client
 
 AUTHORIZATION_CODE = create_authorization_code()
 REFRESH_TOKEN = REFRESH_TOKEN_PREFIX + AUTHORIZATION_CODE
@@ -31,9 +32,7 @@ def apple_user(issuer):
 
 
 def delete_account(user):
-    delete_user(user)
-    db.session.commit()
-    revoke_orphaned_apple_tokens()
+    create_client(user).delete("/me")
 
 
 def test_deletion_leaves_no_row(apple_user):
@@ -62,6 +61,17 @@ def test_failed_revocation_is_retried(apple_user, issuer, settings, monkeypatch)
         patch.setattr(settings, "apple_auth_url", settings.apple_auth_url + "/missing")
         delete_account(apple_user)
     assert issuer.revoked_tokens == []
+
+    revoke_orphaned_apple_tokens()
+
+    assert issuer.revoked_tokens == [REFRESH_TOKEN]
+
+
+def test_token_that_apple_refuses_does_not_block_the_others(issuer):
+    issuer.revoked_tokens.clear()
+    for token in ("malformed", REFRESH_TOKEN):
+        db.session.add(AppleRefreshToken(token=token))
+        db.session.commit()
 
     revoke_orphaned_apple_tokens()
 

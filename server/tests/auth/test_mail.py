@@ -91,10 +91,14 @@ def test_registration_mail_omits_the_name_that_a_stranger_may_have_typed(mailbox
     assert "spam" not in mail.text + mail.html
 
 
-def test_mail_server_that_is_down_gives_a_retryable_error(request_link_through, refusing_port):
-    errors = {get_error(request_link_through(refusing_port)) for _ in range(6)}
+def test_mail_server_that_is_down_answers_503(request_link_through, refusing_port):
+    assert get_error(request_link_through(refusing_port)) == (503, "mail_unavailable")
 
-    assert errors == {(503, "mail_unavailable")}
+
+def test_undelivered_mails_are_not_counted(request_link_through, refusing_port):
+    for _ in range(5):
+        request_link_through(refusing_port)
+
     assert request_link().status_code == 202
 
 

@@ -118,6 +118,7 @@ def test_known_and_unknown_addresses_get_the_same_responses():
         ("email", "Sanne <sanne@example.nl>"),
         ("email", "sanne@example.nl\r\nBcc: joris@example.nl"),
         ("email", "sanné@example.nl"),
+        ("email", "=?utf-8?q?sanne?=@example.nl"),
         ("password", "x" * 7),
         ("password", "x" * 129),
         ("password", "\ud800" * 8),

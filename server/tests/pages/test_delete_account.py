@@ -3,6 +3,7 @@ import pytest
 from kwispel.auth import challenges
 from kwispel.auth.errors import MailUnavailableError
 from kwispel.pages.rendering import TEXT_BY_LANGUAGE
+from tests.auth.helpers import request_link
 
 TEXT = TEXT_BY_LANGUAGE["en"]
 
@@ -24,6 +25,12 @@ def test_mailed_code_deletes_the_account(guest_client, member, member_client, ma
     assert member_client.get("/me").status_code == 401
 
 
+def test_pasted_address_loses_its_invisible_characters(guest_client, member, mailbox):
+    request_code(guest_client, f"\u202d{member.email}\u202c")
+
+    assert [mail.recipients for mail in mailbox.messages] == [[member.email]]
+
+
 @pytest.mark.parametrize("code", ["", "abcdef", "\0"])
 def test_wrong_code_deletes_nothing(guest_client, member, member_client, code):
     response = submit_code(guest_client, request_code(guest_client, member.email).location, code)
@@ -33,9 +40,7 @@ def test_wrong_code_deletes_nothing(guest_client, member, member_client, code):
 
 
 def test_sign_in_code_deletes_nothing(guest_client, member, member_client, mailbox):
-    challenge_id = guest_client.post("/auth/email", json={"email": member.email}).json[
-        "challengeId"
-    ]
+    challenge_id = request_link(member.email).json["challengeId"]
 
     submit_code(guest_client, f"/delete-account/{challenge_id}", mailbox.get_last_mail().code)
 

@@ -86,6 +86,10 @@ def test_local_references_resolve(guest_client, page_paths):
         assert guest_client.get(reference).status_code == 200, reference
 
 
+def test_share_page_is_not_cached(guest_client):
+    assert guest_client.get(f"/p/{create_place().id}").cache_control.no_store
+
+
 def test_share_page_opens_the_app(guest_client):
     place = create_place()
 
