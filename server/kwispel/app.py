@@ -6,7 +6,7 @@ from apiflask import APIFlask
 
 from kwispel import health
 from kwispel.auth import setup as auth
-from kwispel.config import Settings, build_flask_config
+from kwispel.config import Settings, build_flask_config, load_settings
 from kwispel.error_handlers import register_error_handlers
 from kwispel.extensions import init_extensions
 from kwispel.geodata import setup as geodata
@@ -32,7 +32,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         docs_path=None,
         static_folder=None,  # type: ignore[arg-type]  # Flask takes None; APIFlask omits that.
     )
-    app.config.update(build_flask_config(settings or Settings()))
+    app.config.update(build_flask_config(settings or load_settings()))
 
     register_request_log(app)
     init_extensions(app)

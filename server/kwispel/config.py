@@ -5,8 +5,9 @@ from email.utils import parseaddr
 from pathlib import Path
 from typing import Any, Literal
 
+from click import ClickException
 from flask import current_app
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MAX_JSON_BODY_BYTES = 64 * 1024
@@ -77,6 +78,15 @@ class Settings(BaseSettings):
     @classmethod
     def strip_trailing_slash(cls, public_url: str) -> str:
         return public_url.rstrip("/")
+
+
+def load_settings() -> Settings:
+    """Read the environment. The `flask` command prints a ClickException without a traceback."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        faults = [f"{str(fault['loc'][0]).upper()}: {fault['msg']}" for fault in error.errors()]
+        raise ClickException(f"Invalid environment variables. {'; '.join(faults)}.") from None
 
 
 def get_settings() -> Settings:

@@ -5,6 +5,7 @@ from pathlib import Path
 import click
 from flask.cli import AppGroup
 
+from kwispel.commands import translate_database_errors
 from kwispel.geodata.imports.bundled import load_bundled_data
 from kwispel.geodata.imports.osm import InvalidExtractError, import_osm_files
 
@@ -12,6 +13,7 @@ geodata_commands = AppGroup("geodata", help="Load map and geocoder data.")
 
 
 @geodata_commands.command("load")
+@translate_database_errors()
 def load_bundled() -> None:
     """Load the bundled overview map and place names. Safe to repeat."""
     has_changed = load_bundled_data()
@@ -22,6 +24,7 @@ def load_bundled() -> None:
 @click.argument(
     "files", nargs=-1, required=True, type=click.Path(exists=True, dir_okay=False, path_type=Path)
 )
+@translate_database_errors()
 def import_osm(files: tuple[Path, ...]) -> None:
     """Replace the street detail and the address index with the OpenStreetMap FILES."""
     try:

@@ -1,0 +1,21 @@
+"""What the `flask` commands of every package share."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from click import ClickException
+from psycopg.errors import UndefinedTable
+from sqlalchemy.exc import OperationalError, ProgrammingError
+
+
+@contextmanager
+def translate_database_errors() -> Iterator[None]:
+    """Report a database that is unreachable or not migrated without a traceback."""
+    try:
+        yield
+    except OperationalError as error:
+        raise ClickException(f"The database at DATABASE_URL failed: {error.orig}") from error
+    except ProgrammingError as error:
+        if isinstance(error.orig, UndefinedTable):
+            raise ClickException("The database is not migrated; run `db upgrade`.") from error
+        raise
