@@ -34,6 +34,9 @@ def list_names(query, near=None):
         ("centraal utrecht", "Utrecht Centraal"),
         ("overvecht", "Overvecht"),
         ("Gent, België", "Gent"),
+        ("Bergen aan Zee", "Bergen aan Zee"),
+        ("son en breugel", "Son en Breugel"),
+        ("utrecht leidsche rijn", "Utrecht Leidsche Rijn"),
     ],
 )
 def test_bundled_name_comes_first(query, expected):
@@ -134,6 +137,13 @@ def test_town_is_listed_once_and_before_its_station():
         "locality",
         "station",
     ]
+
+
+def test_town_has_the_province_of_its_own_municipality():
+    """Limburg has a municipality named Bergen too."""
+    near_alkmaar = (4.75, 52.63)
+
+    assert list_results("bergen", near_alkmaar)[0]["parent"] == "Noord-Holland"
 
 
 def test_larger_namesake_comes_first():

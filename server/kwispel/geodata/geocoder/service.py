@@ -116,6 +116,15 @@ class Search:
             if estimate_distance_km(candidate, area) < AREA_RADIUS_KM
         ]
 
+    def is_whole_name(self, query: str) -> bool:
+        """Tell whether `query` is one name, as "Bergen aan Zee" is, and not a name in an area."""
+        folded_query = fold_text(query)
+        if " " not in folded_query:
+            return False
+        reading = Reading(tuple(folded_query.split()), (), None, is_area_last=False)
+        matches = self.match_name(reading, self.origin, TypoLocation.NOWHERE)
+        return any(fold_text(match.name) == folded_query for match in matches)
+
     def find_candidates(self, readings: list[Reading]) -> list[Candidate]:
         """Assume a typo only if nothing accounts for the whole query as it was typed."""
         candidates = []
@@ -181,5 +190,7 @@ def build_result(candidate: Candidate) -> GeocodeResult:
 def geocode_query(query: GeocodeQuery) -> list[GeocodeResult]:
     origin = None if query.lon is None or query.lat is None else LonLat(query.lon, query.lat)
     search, readings = Search(origin), list_readings(query.q)
+    if search.is_whole_name(query.q):
+        readings = [reading for reading in readings if not reading.area]
     candidates = search.find_candidates(readings) or search.find_named_towns(readings)
     return [build_result(candidate) for candidate in select_best(candidates)]

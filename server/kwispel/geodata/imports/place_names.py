@@ -4,7 +4,7 @@ import math
 import re
 from collections import defaultdict
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, partial
 
 from kwispel.geodata.coverage import Country
 from kwispel.geodata.distance import estimate_distance_km
@@ -96,15 +96,16 @@ def mark_namesakes(places: list[PlaceName]) -> None:
 
 def assign_provinces(places: list[PlaceName]) -> None:
     """Give a Dutch town its province where the municipality would only repeat its name."""
-    province_by_municipality = {
-        PARENT_NAMES.get(place.name, place.name): place.parent
-        for place in places
-        if place.kind == GeocodeKind.MUNICIPALITY
-    }
+    municipalities_by_name: dict[str, list[PlaceName]] = defaultdict(list)
+    for place in places:
+        if place.kind == GeocodeKind.MUNICIPALITY:
+            municipalities_by_name[PARENT_NAMES.get(place.name, place.name)].append(place)
     for place in places:
         is_dutch_town = (place.kind, place.country) == (GeocodeKind.LOCALITY, Country.NL)
-        if is_dutch_town and place.parent.startswith(place.name):
-            place.parent = province_by_municipality.get(place.parent, place.parent)
+        municipalities = municipalities_by_name[place.parent]
+        if is_dutch_town and place.parent.startswith(place.name) and municipalities:
+            # Both Noord-Holland and Limburg have a Bergen.
+            place.parent = min(municipalities, key=partial(estimate_distance_km, place)).parent
 
 
 @cache
