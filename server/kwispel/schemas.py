@@ -7,10 +7,11 @@ from typing import Annotated
 from pydantic import BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
-# Control characters other than white space, zero-width spaces, direction overrides, and lone
-# surrogates. PostgreSQL refuses NUL and surrogates; the rest is invisible or reorders other text.
+# Control characters other than white space, soft hyphens, zero-width spaces, direction marks, blank
+# fillers and lone surrogates. PostgreSQL refuses NUL and surrogates; the rest is invisible.
 INVISIBLE_CHARACTERS = re.compile(
-    r"[\x00-\x08\x0e-\x1f\x7f-\x9f\u200b\u202a-\u202e\u2066-\u2069\ufeff\ud800-\udfff]"
+    r"[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069"
+    r"\u2800\u3164\ufeff\ud800-\udfff]"
 )
 
 

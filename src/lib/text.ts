@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { i18n } from './i18n';
 
-// Control characters other than white space, zero-width spaces, direction overrides, and lone
-// surrogates. The server removes the same ones, so both sides count the same length.
+// Control characters other than white space, soft hyphens, zero-width spaces, direction marks, blank
+// fillers and lone surrogates. The server removes the same ones, so both count the same length.
 const INVISIBLE_CHARACTERS =
-  /[\x00-\x08\x0e-\x1f\x7f-\x9f\u200b\u202a-\u202e\u2066-\u2069\ufeff\ud800-\udfff]/gu;
+  /[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\u2800\u3164\ufeff\ud800-\udfff]/gu;
 
 export function normalizeText(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').replaceAll('\r\n', '\n').normalize('NFC').trim();
