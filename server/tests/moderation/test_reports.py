@@ -61,6 +61,12 @@ def test_daily_limit_is_exact_under_concurrency(member_client):
     assert sorted(response.status_code for response in responses) == [201] * 10 + [429] * 2
 
 
+def test_daily_limit_lasts_24_hours(member_client):
+    *_accepted, refused = [post_report(member_client, create_place()) for _ in range(11)]
+
+    assert int(refused.headers["Retry-After"]) == pytest.approx(24 * 3600, abs=600)
+
+
 def test_repeat_is_free_at_the_daily_limit(member_client):
     places = [create_place() for _ in range(10)]
     for place in places:

@@ -3,9 +3,10 @@ from uuid import uuid4
 import pytest
 
 from kwispel.auth.models import Role
+from kwispel.models import get_current_time
 from tests.support.places import build_place_body, create_place
 from tests.support.reports import create_report, get_queue, post_report
-from tests.support.users import create_user
+from tests.support.users import create_client, create_user
 
 
 @pytest.fixture
@@ -71,3 +72,9 @@ def test_moderator_cannot_be_suspended(moderator_client):
 
 def test_unknown_member_is_not_found(moderator_client):
     assert moderator_client.put(f"/users/{uuid4()}/suspension").status_code == 404
+
+
+def test_suspended_moderator_cannot_read_the_queue():
+    moderator = create_user(role=Role.MODERATOR, suspended_at=get_current_time())
+
+    assert create_client(moderator).get("/reports").status_code == 403

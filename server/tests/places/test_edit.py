@@ -49,6 +49,17 @@ def test_new_geometry_or_category_resets_the_verification(category, changes):
     assert count_rows(Confirmation) == 0
 
 
+def test_new_outline_with_the_same_centroid_resets_the_verification():
+    # Multiples of a power of two, so that both centroids are exactly equal.
+    def build_square(half_side):
+        corners = [(-1, -1), (1, -1), (1, 1), (-1, 1)]
+        return [[5.125 + x * half_side, 52.125 + y * half_side] for x, y in corners]
+
+    place = create_place(category="offleash_zone", polygon=build_square(2**-10), confirm_count=3)
+
+    assert edit_place(place, polygon=build_square(2**-9)).json["status"] == "unverified"
+
+
 @pytest.mark.parametrize(
     ("category", "geometry"),
     [("shop", {"point": UTRECHT}), ("dog_beach", {"polygon": build_rectangle()})],

@@ -92,6 +92,13 @@ def test_approximate_location_is_imprecise_and_not_too_far(member_client):
     )
 
 
+@pytest.mark.parametrize(("accuracy_m", "expected_status"), [(200, 200), (201, 422)])
+def test_accuracy_limit_is_200_m(member_client, accuracy_m, expected_status):
+    response = post_confirmation(member_client, create_place(), UTRECHT | {"accuracyM": accuracy_m})
+
+    assert response.status_code == expected_status
+
+
 def test_place_without_ratings_has_no_average(guest_client):
     assert guest_client.get(f"/places/{create_place().id}").json["ratingAverage"] is None
 

@@ -12,7 +12,6 @@ from kwispel.media.service import MAX_FILE_BYTES, delete_due_media
 from kwispel.media.storage import DiskStorage
 from kwispel.places import photos
 from kwispel.places.models import Photo
-from kwispel.rate_limits import RateLimit
 from tests.support.places import (
     build_image_file,
     create_photo,
@@ -118,8 +117,9 @@ def test_31st_photo_of_a_place_is_refused(member, member_client):
     assert responses[1].json["code"] == "photo_limit_reached"
 
 
-def test_daily_limit_charges_each_stored_photo_once(member_client, monkeypatch):
-    monkeypatch.setattr(photos, "DAILY_PHOTO_LIMIT", RateLimit("photos", "2 per day"))
+def test_daily_limit_charges_each_stored_photo_once(member, member_client):
+    for _ in range(98):
+        photos.DAILY_PHOTO_LIMIT.charge(member.id)
     place = create_place()
     upload_photo(member_client, place, BytesIO(b"not an image"))
 
