@@ -32,6 +32,11 @@ function unprojectLatitude(worldFraction: number): number {
   return (Math.atan(Math.sinh(worldFraction * 2 * Math.PI)) * 180) / Math.PI;
 }
 
+/** The latitude that a map draws halfway between `south` and `north`. */
+export function getMiddleLatitude(south: number, north: number): number {
+  return unprojectLatitude((projectLatitude(south) + projectLatitude(north)) / 2);
+}
+
 /** The position that lies `right` and `down` points from the camera's centre. */
 export function offsetPosition({ center, zoom }: Camera, right: number, down: number): Position {
   const worldSize = getWorldSize(zoom);
@@ -68,7 +73,10 @@ export function fitBounds(bounds: Bounds, size: Size, maxZoom: number): Camera {
   const top = projectLatitude(bounds.north);
   const bottom = projectLatitude(bounds.south);
   return {
-    center: { lat: unprojectLatitude((top + bottom) / 2), lon: (bounds.west + bounds.east) / 2 },
+    center: {
+      lat: getMiddleLatitude(bounds.south, bounds.north),
+      lon: (bounds.west + bounds.east) / 2,
+    },
     zoom: Math.min(
       getZoomForSpan(bounds.east - bounds.west, size.width),
       getZoomForSpan((top - bottom) * 360, size.height),

@@ -1,5 +1,5 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { createContext, Fragment, use, useEffect, useState, type ReactNode } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
 import { Marker, Polygon, Polyline } from 'react-native-maps';
 
 import { ZONE_OUTLINE } from '@/constants/map';
@@ -10,17 +10,20 @@ import { fromLatLng, toLatLng } from './coordinates';
 
 // Long enough for a marker's children to be laid out and drawn.
 const MARKER_REDRAW_DURATION_MS = 400;
+// Android takes the pattern in pixels, although it takes the stroke's width in points.
+const DASH_PATTERN = ZONE_OUTLINE.dashPattern.map((length) =>
+  Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(length) : length,
+);
 
-/** Lets an overlay tell the map view that the current press is not on the map itself. */
-export const OverlayPressContext = createContext<() => void>(() => undefined);
+/** Runs an overlay's press handler, unless another overlay has taken the same touch. */
+export const OverlayPressContext = createContext((handler: () => void) => handler());
+
+/** iOS stacks overlays in the order of mounting, so outlines remount after each new tile layer. */
+export const TileLayerKeyContext = createContext('');
 
 function useOverlayPress(onPress: (() => void) | undefined): (() => void) | undefined {
-  const recordOverlayPress = use(OverlayPressContext);
-  if (!onPress) return undefined;
-  return () => {
-    recordOverlayPress();
-    onPress();
-  };
+  const claimPress = use(OverlayPressContext);
+  return onPress && (() => claimPress(onPress));
 }
 
 export function MapMarker({
@@ -63,15 +66,16 @@ export function MapMarker({
 
 export function MapPolygon({ vertices, color, isDashed, onPress }: MapPolygonProps): ReactNode {
   const handlePress = useOverlayPress(onPress);
+  const tileLayerKey = use(TileLayerKeyContext);
   const coordinates = vertices.map(toLatLng);
   const stroke = { strokeColor: color, strokeWidth: ZONE_OUTLINE.width };
-  const lineDashPattern = isDashed ? ZONE_OUTLINE.dashPattern : undefined;
+  const lineDashPattern = isDashed ? DASH_PATTERN : undefined;
   const isArea = coordinates.length >= 3;
   // Android ignores a polygon's dash pattern.
   const needsPolyline = !isArea || (isDashed && Platform.OS === 'android');
 
   return (
-    <>
+    <Fragment key={tileLayerKey}>
       {isArea && (
         <Polygon
           // iOS keeps a dash pattern once it was set.
@@ -93,6 +97,6 @@ export function MapPolygon({ vertices, color, isDashed, onPress }: MapPolygonPro
           lineCap="butt"
         />
       )}
-    </>
+    </Fragment>
   );
 }
