@@ -5,6 +5,7 @@ import type { DevicePosition, LocationPermission, Unsubscribe } from '@/platform
 
 import { askConfirmation } from './dialog';
 import { i18n } from './i18n';
+import { applyTimeout } from './timeout';
 import { showToast } from './toast';
 
 const FIX_TIMEOUT_MS = 15_000;
@@ -52,17 +53,6 @@ export async function offerLocationSettings(title: string, message: string): Pro
   if (await askConfirmation({ title, message, confirmLabel })) await getPlatform().openSettings();
 }
 
-function getPositionWithTimeout(): Promise<DevicePosition> {
-  return new Promise((resolve, reject) => {
-    const timeoutError = new Error(`No position within ${FIX_TIMEOUT_MS} ms.`);
-    const timer = setTimeout(reject, FIX_TIMEOUT_MS, timeoutError);
-    void getPlatform()
-      .location.getPosition()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
-
 /** Returns a fresh position, or null after telling the user why there is none. */
 export async function locateDevice(
   deniedMessage: string = i18n.t('common.location.deniedMessage'),
@@ -72,7 +62,7 @@ export async function locateDevice(
     return null;
   }
   try {
-    const position = await getPositionWithTimeout();
+    const position = await applyTimeout(getPlatform().location.getPosition(), FIX_TIMEOUT_MS);
     locationStore.setState({ position });
     return position;
   } catch {

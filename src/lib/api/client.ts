@@ -2,6 +2,7 @@ import createClient from 'openapi-fetch';
 
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import { expireSession, getSessionToken } from '@/lib/auth/session';
+import { applyTimeout } from '@/lib/timeout';
 import { getPlatform } from '@/platform/current';
 
 import { NetworkError, toApiError } from './errors';
@@ -51,7 +52,9 @@ export async function callApi<Data>(
   sendRequest: (client: ApiClient) => Promise<ApiResult<Data>>,
 ): Promise<Data> {
   const client = createClient<paths>({ baseUrl: getApiUrl(''), fetch: fetchWithSession });
-  const { data, error, response } = await sendRequest(client).catch((cause: unknown) => {
+  // On Android, expo/fetch never settles a read of a body that was cut off, even when aborted.
+  const result = applyTimeout(sendRequest(client), REQUEST_TIMEOUT_MS);
+  const { data, error, response } = await result.catch((cause: unknown) => {
     throw new NetworkError(cause);
   });
   if (!response.ok) throw toApiError(response.status, error);
