@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
 
+import { useFocusedInputScroll } from './use-focused-input-scroll';
+
 interface ScreenProps {
   children: ReactNode;
   /** Grey, as the ground for cards. */
@@ -30,10 +32,12 @@ interface ScreenBodyProps {
 /** Scrolling, padded content for a Screen. */
 export function ScreenBody({ children, footer, isInTab }: ScreenBodyProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const scrollProps = useFocusedInputScroll();
   const contentInset = footer || isInTab ? 0 : bottom;
   return (
     <>
       <ScrollView
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + contentInset }]}
       >
