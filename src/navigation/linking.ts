@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { RootStackParamList } from '@/lib/navigation';
 import type { Platform } from '@/platform/types';
@@ -6,6 +7,8 @@ import type { Platform } from '@/platform/types';
 export function createLinking(platform: Platform): LinkingOptions<RootStackParamList> {
   return {
     prefixes: ['kwispel://', platform.apiUrl],
+    // The default drops a launch link that takes over 150 ms to arrive, as on a slow cold start.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
       initialRouteName: 'Tabs',
       screens: {

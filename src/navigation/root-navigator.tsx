@@ -24,6 +24,9 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26 a swipe anywhere goes back, which competes with panning a map or a zoomed photo.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 /** No screen is a native modal, because on iOS that would cover the toast and dialog hosts. */
 export function RootNavigator(): ReactNode {
   useAccountUpdates();
@@ -34,7 +37,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen
         name="PhotoViewer"
         component={PhotoViewerScreen}
-        options={{ animation: 'fade' }}
+        options={{ animation: 'fade', ...EDGE_SWIPE_ONLY }}
       />
       <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
       <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
@@ -46,7 +49,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="Language" component={LanguageScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
-      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom', ...EDGE_SWIPE_ONLY }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
         <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
