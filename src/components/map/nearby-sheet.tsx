@@ -4,7 +4,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
 import { PlaceCard } from '@/components/places/place-card';
@@ -60,6 +61,19 @@ function EmptyList(props: { nearby: NearbyPlaces; onAddPress: () => void }): Rea
   );
 }
 
+/** Reports the lowest and highest snap point: the sheet omits `onChange` if a drag ends on one. */
+function useAnimatedIndex(lastIndex: number, onReachEnd: (snapIndex: number) => void) {
+  const animatedIndex = useSharedValue(-1);
+  useAnimatedReaction(
+    () => animatedIndex.get(),
+    (index, previousIndex) => {
+      const isAtEnd = index === 0 || index === lastIndex;
+      if (isAtEnd && index !== previousIndex) scheduleOnRN(onReachEnd, index);
+    },
+  );
+  return animatedIndex;
+}
+
 /** The pull-up list of places by distance. It offers all that the map's pins do. */
 export function NearbySheet({
   viewport,
@@ -73,6 +87,8 @@ export function NearbySheet({
   const isListOpen = snapIndex > 0;
   const nearby = useNearbyPlaces(viewport, viewportPlaces, isListOpen);
   const userPosition = useUserPosition();
+  const lastIndex = snapPoints.length - 1;
+  const animatedIndex = useAnimatedIndex(lastIndex, onSnapIndexChange);
 
   const collapseList = useCallback(() => onSnapIndexChange(0), [onSnapIndexChange]);
   useBackButton(isListOpen ? collapseList : undefined);
@@ -93,6 +109,7 @@ export function NearbySheet({
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
+      animatedIndex={animatedIndex}
       animatedPosition={sheetTop}
       onChange={onSnapIndexChange}
     >
@@ -100,7 +117,7 @@ export function NearbySheet({
         viewportPlaces={viewportPlaces}
         isAroundUser={nearby.isAroundUser}
         isListOpen={isListOpen}
-        onToggleList={() => onSnapIndexChange(isListOpen ? 0 : snapPoints.length - 1)}
+        onToggleList={() => onSnapIndexChange(isListOpen ? 0 : lastIndex)}
       />
       <BottomSheetFlatList
         aria-hidden={!isListOpen}
