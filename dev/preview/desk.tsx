@@ -61,7 +61,7 @@ function Switch(props: { label: string; isOn: boolean; onChange: (isOn: boolean)
 
 /** The page for a wide window: the app in a phone-sized frame, beside the stand-ins' controls. */
 export function Desk(): ReactNode {
-  const { permission, isOnline, events } = useStore(deviceStore);
+  const { permission, isCameraAllowed, isOnline, events } = useStore(deviceStore);
   const lastEvent = events.at(-1);
 
   return (
@@ -76,6 +76,11 @@ export function Desk(): ReactNode {
             label="Location allowed"
             isOn={permission === 'granted'}
             onChange={(isOn) => deviceStore.setState({ permission: isOn ? 'granted' : 'denied' })}
+          />
+          <Switch
+            label="Camera allowed"
+            isOn={isCameraAllowed}
+            onChange={(isOn) => deviceStore.setState({ isCameraAllowed: isOn })}
           />
           <Switch
             label="Offline"

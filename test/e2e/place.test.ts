@@ -57,7 +57,7 @@ it('acceptance 6: Confirm is disabled for the author, with an explanation', asyn
 
   const { page } = await openExpandedPlace(await createPlace(member), { member });
 
-  await page.getByText('You added this place, so others confirm it.').waitFor();
+  await page.getByText('You added this place, so it’s up to others to confirm it.').waitFor();
   expect(await page.getByRole('button', { name: 'Confirm' }).isDisabled()).toBe(true);
 });
 

@@ -280,7 +280,9 @@ describe('Confirm', () => {
     await renderAsAuthor();
 
     expect(queryButton('Confirm')).toBeDisabled();
-    expect(screen.getByText('You added this place, so others confirm it.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('You added this place, so it’s up to others to confirm it.'),
+    ).toBeOnTheScreen();
   });
 
   it('is disabled while offline, with the reason', async () => {

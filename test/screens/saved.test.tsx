@@ -81,7 +81,7 @@ it('drops a place that was deleted', async () => {
 
   await openSavedTab();
 
-  expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
 });
 
 it('drops a place that was hidden, also for its author', async () => {
@@ -91,7 +91,7 @@ it('drops a place that was hidden, also for its author', async () => {
 
   await openSavedTab();
 
-  expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
 });
 
 it('drops a hidden place as soon as the map is refreshed', async () => {

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 
+import { HOUR_MS } from '@/constants/durations';
 import { endSession } from '@/lib/auth/session';
 import { toastStore } from '@/lib/toast';
 import {
@@ -27,7 +28,6 @@ import {
   waitUntilIdle,
 } from './queue-harness';
 
-const HOUR_MS = 3_600_000;
 const PARIS = { lat: 48.86, lon: 2.35 };
 const LOST_RESPONSE = { afterCommit: true, drop: true, count: 1 };
 
@@ -36,7 +36,7 @@ async function queueOffline(...submissions) {
   for (const submission of submissions) await submitPlace(member.id, submission);
 }
 
-async function reconnect() {
+async function restoreConnection() {
   setOnline(true);
   await waitUntilIdle();
 }
@@ -91,7 +91,7 @@ describe('with the form open', () => {
   it('keeps a refused entry when its edit is refused too', async () => {
     const submission = buildSubmission({ point: PARIS, photoCount: 1 });
     await queueOffline(submission);
-    await reconnect();
+    await restoreConnection();
     const refusedUploads = listUploads();
 
     await submitPlace(member.id, { ...submission, photoIds: [] }).catch(() => undefined);
@@ -104,7 +104,7 @@ describe('in the background', () => {
   it('sends on reconnect, in order', async () => {
     await queueOffline(buildSubmission({ title: 'First' }), buildSubmission({ title: 'Second' }));
 
-    await reconnect();
+    await restoreConnection();
 
     expect(listTitles()).toEqual(['First', 'Second']);
   });
@@ -156,7 +156,7 @@ describe('in the background', () => {
   it('doubles the delay after each server error', async () => {
     fakeApi.addFault('POST /places', { status: 500 });
     await queueOffline(buildSubmission());
-    await reconnect();
+    await restoreConnection();
 
     const requestCounts = [];
     for (const durationMs of [1_999, 1, 3_999, 1]) {
@@ -171,7 +171,7 @@ describe('in the background', () => {
     fakeApi.addFault('POST /places', { status: 500, count: 1 });
     await queueOffline(buildSubmission({ title: 'First' }), buildSubmission({ title: 'Second' }));
 
-    await reconnect();
+    await restoreConnection();
 
     expect(listTitles()).toEqual(['Second']);
   });
@@ -193,12 +193,12 @@ describe('in the background', () => {
 describe('the 21st place of the day', () => {
   beforeEach(async () => {
     await queueOffline(...Array.from({ length: 21 }, () => buildSubmission()));
-    await reconnect();
+    await restoreConnection();
   });
 
   it('says how long it waits', () => {
     expect(listUploads().map(describeUploadReason)).toEqual([
-      'You’ve reached today’s limit. It’s sent in 24 hours.',
+      'You’ve reached today’s limit. We’ll send it in 24 hours.',
     ]);
   });
 
@@ -222,7 +222,7 @@ describe('photos', () => {
     await queueOffline(submission);
     await restartQueue();
 
-    await reconnect();
+    await restoreConnection();
 
     expect([...fakeApi.store.photos.keys()]).toEqual(submission.photoIds);
   });
@@ -230,7 +230,7 @@ describe('photos', () => {
   it('wait while their place is refused', async () => {
     await queueOffline(buildSubmission({ point: PARIS, photoCount: 1 }));
 
-    await reconnect();
+    await restoreConnection();
 
     expect(countRequests('POST /places/:id/photos')).toBe(0);
   });
@@ -259,7 +259,7 @@ describe('photos', () => {
     await queuePhotos(member.id, place.id, [createPhotoFile()]);
     fakeApi.store.places.delete(deletedPlace.id);
 
-    await reconnect();
+    await restoreConnection();
 
     expect(listUploads()).toMatchObject([{ refusal: { code: 'not_found' } }]);
     expect(fakeApi.findPlace(place.id).photos).toHaveLength(1);
@@ -278,7 +278,7 @@ describe('photos', () => {
     await queueOffline(buildSubmission({ photoCount: 1 }));
     platform.photos.files.clear();
 
-    await reconnect();
+    await restoreConnection();
 
     expect(listUploads()).toMatchObject([{ refusal: { code: 'unsupported_image' } }]);
   });
@@ -309,7 +309,7 @@ describe('a duplicate', () => {
     existingPlace = fakeApi.createPlace({ category: 'shop' });
     submission = buildSubmission({ point: existingPlace.point, photoCount: 2 });
     await queueOffline(submission);
-    await reconnect();
+    await restoreConnection();
   });
 
   it('is added once its owner says that it differs', async () => {
@@ -333,7 +333,7 @@ describe('accounts', () => {
     await endSession();
     await signIn(fakeApi.createUser());
 
-    await reconnect();
+    await restoreConnection();
 
     expect(getOwnUploads()).toEqual([]);
     expect(countRequests('POST /places')).toBe(0);
@@ -359,7 +359,7 @@ describe('accounts', () => {
       fakeApi.addFault(route, { status: 401 });
       await queueOffline(buildSubmission({ photoCount: 1 }));
 
-      await reconnect();
+      await restoreConnection();
 
       expect(toastStore.getState().toast?.message).toBe('Sign in again to send what you saved.');
     },
@@ -368,7 +368,7 @@ describe('accounts', () => {
   it('resumes when the same account signs in again', async () => {
     await queueOffline(buildSubmission());
     fakeApi.revokeSessions();
-    await reconnect();
+    await restoreConnection();
 
     await signIn(member);
     await waitUntilIdle();

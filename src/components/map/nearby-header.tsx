@@ -28,8 +28,9 @@ function describeCount({ countInView, isLoading, error }: ViewportPlaces, t: TFu
 }
 
 function describeList(props: NearbyHeaderProps, isShort: boolean, t: TFunction): string {
-  if (isShort) return t(props.isListOpen ? 'map.byDistance' : 'map.listHint');
-  if (props.isListOpen) return t(props.isAroundUser ? 'map.nearestToYou' : 'map.nearestToCenter');
+  const orderKey = props.isAroundUser ? 'map.nearestToYou' : 'map.nearestToCenter';
+  if (props.isListOpen) return t(isShort ? `${orderKey}Short` : orderKey);
+  if (isShort) return t('map.listHint');
   const { countInView } = props.viewportPlaces;
   if (countInView === 0) return t('map.nearestHint');
   return t(countInView > CROWDED_PLACE_COUNT ? 'map.zoomHint' : 'map.listHint');

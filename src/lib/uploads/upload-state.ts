@@ -1,4 +1,5 @@
 /** Why an entry is still in the queue. */
+import { SAME_SPOT_DISTANCE_M } from '@/constants/map';
 import { i18n } from '@/lib/i18n';
 import { describeError } from '@/lib/i18n/describe-error';
 import { formatDelay, formatDistance } from '@/lib/i18n/format';
@@ -20,8 +21,10 @@ export function getUploadState(upload: Upload, attempts: Attempts, isOnline: boo
 /** The server's reason for not taking the entry, or null if it gave none. */
 export function describeUploadReason(upload: Upload): string | null {
   const error = getRefusalError(upload);
-  if (error?.code === 'duplicate_place' && upload.kind === 'place') {
-    const distance = formatDistance(Number(error.details.distanceM));
+  const distanceM = Number(error?.details.distanceM);
+  const isNearbyDuplicate = error?.code === 'duplicate_place' && distanceM >= SAME_SPOT_DISTANCE_M;
+  if (isNearbyDuplicate && upload.kind === 'place') {
+    const distance = formatDistance(distanceM);
     return i18n.t(`contribute.duplicate.nearby.${upload.content.category}`, { distance });
   }
   if (error) return describeError(error);

@@ -74,7 +74,7 @@ export function ConfirmationCard(props: ConfirmationCardProps): ReactNode {
               {t(isVerified ? 'place.confirm.verified' : 'place.confirm.progress', counts)}
             </Text>
             <Text variant="caption" color={colors.textSecondary}>
-              {t(obstacle ?? 'place.confirm.invitation')}
+              {t(obstacle ?? (isVerified ? 'place.confirm.renewal' : 'place.confirm.invitation'))}
             </Text>
           </View>
         </View>

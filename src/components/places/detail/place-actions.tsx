@@ -26,11 +26,11 @@ function BookmarkButton({ place }: { place: PlaceSummary }): ReactNode {
     places.some(({ id }) => id === place.id),
   );
 
-  const save = () => {
+  const addBookmark = () => {
     if (savePlace(place)) showSuccessToast(t('place.saved.added'));
     else showToast(t('place.saved.full', { count: MAX_SAVED_PLACE_COUNT }));
   };
-  const unsave = () => {
+  const removeBookmark = () => {
     playSelectionHaptic();
     unsavePlace(place.id);
   };
@@ -42,7 +42,7 @@ function BookmarkButton({ place }: { place: PlaceSummary }): ReactNode {
       label={t(isSaved ? 'place.saved.remove' : 'place.saved.save')}
       color={isSaved ? colors.primary : colors.text}
       isFilled={isSaved}
-      onPress={isSaved ? unsave : save}
+      onPress={isSaved ? removeBookmark : addBookmark}
     />
   );
 }

@@ -82,9 +82,10 @@ function AuthorActions({ place, detail, onDeleted }: PlaceFooterProps): ReactNod
 
 function ReportButton({ placeId }: { placeId: string }): ReactNode {
   const { t } = useTranslation();
-  const report = () => requireMember('report', () => navigationRef.navigate('Report', { placeId }));
+  const openReport = () =>
+    requireMember('report', () => navigationRef.navigate('Report', { placeId }));
   return (
-    <Touchable onPress={report} style={styles.report}>
+    <Touchable onPress={openReport} style={styles.report}>
       <Flag size={16} color={colors.textCaption} />
       <Text variant="label" color={colors.textCaption}>
         {t('place.report')}

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +8,18 @@ import { RatingSummary } from '@/components/places/rating-summary';
 import { StatusBadge } from '@/components/places/status-badge';
 import { Text } from '@/components/ui/text';
 import { CATEGORY_STYLES } from '@/constants/categories';
+import { SAME_SPOT_DISTANCE_M } from '@/constants/map';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useUserPosition } from '@/hooks/use-user-position';
 import type { PlaceSummary } from '@/lib/api/types';
 import { measureDistanceM } from '@/lib/geometry/position';
 import { formatArea, formatDistance, joinFacts } from '@/lib/i18n/format';
 import { describePlaceKind } from '@/lib/places/describe-place';
+
+function describeDistance(distanceM: number, t: TFunction): string {
+  if (distanceM < SAME_SPOT_DISTANCE_M) return t('place.here');
+  return t('place.distance', { distance: formatDistance(distanceM) });
+}
 
 export function PlaceHeader({
   place,
@@ -24,7 +31,6 @@ export function PlaceHeader({
   const { t } = useTranslation();
   const position = useUserPosition();
   const { color, icon: Icon } = CATEGORY_STYLES[place.category];
-  const distance = position && formatDistance(measureDistanceM(position, place.centroid));
 
   return (
     <View style={styles.header}>
@@ -37,7 +43,7 @@ export function PlaceHeader({
           {joinFacts(
             describePlaceKind(place),
             place.areaM2 !== null && formatArea(place.areaM2),
-            distance && t('place.distance', { distance }),
+            position && describeDistance(measureDistanceM(position, place.centroid), t),
           )}
         </Text>
       </View>

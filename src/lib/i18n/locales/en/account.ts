@@ -53,7 +53,7 @@ export const account = {
       registration: 'We’ve emailed {{email}}. Enter the code to finish your account.',
     },
     label: '6-digit code',
-    hint: 'It works for 10 minutes. No email? Look in your spam.',
+    hint: 'It works for 10 minutes. No email? Check your spam folder.',
     wrong: 'That’s not the code. Use the one in the newest email.',
     expired: 'This code no longer works. Ask for a new email.',
     resend: 'Send a new email',

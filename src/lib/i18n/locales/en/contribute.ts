@@ -6,7 +6,7 @@ export const contribute = {
   signIn: 'Sign in',
   storageFailed: 'This phone couldn’t store it. Free up some space and try again.',
   added: 'It’s on the map. Thank you!',
-  queued: 'Saved on this phone. It’s sent as soon as there’s signal.',
+  queued: 'Saved on this phone. We’ll send it as soon as there’s signal.',
   category: {
     title: 'What did you find?',
     subtitle: 'It shows on the map right away.',
@@ -45,8 +45,8 @@ export const contribute = {
     fault: {
       too_many_vertices: 'That’s more than {{count}} corners. Undo the last one.',
       self_intersection: 'The outline crosses itself. Move a corner or undo.',
-      too_small: 'Too small: an area is at least {{area}}.',
-      too_large: 'Too large: an area is at most {{area}}.',
+      too_small: 'Too small: an area must be at least {{area}}.',
+      too_large: 'Too large: an area can be at most {{area}}.',
     },
   },
   form: {
@@ -88,7 +88,7 @@ export const contribute = {
     remove: 'Remove photo {{number}}',
     camera: 'Take a photo',
     library: 'Choose from library',
-    deniedTitle: 'The camera is off',
+    deniedTitle: 'No access to the camera',
     deniedMessage: 'Allow the camera in Settings to take a photo, or choose one from your library.',
     failed: 'That photo couldn’t be added. Try another one.',
   },
@@ -96,7 +96,7 @@ export const contribute = {
     resumed: 'This is where you left off.',
     startOver: 'Start over',
     startOverTitle: 'Start over?',
-    startOverMessage: 'What you filled in so far is removed.',
+    startOverMessage: 'What you’ve filled in so far will be lost.',
     leaveTitle: 'Finish it later?',
     leaveMessage: 'Your draft can stay on this phone until you press + again.',
     keep: 'Keep draft',
@@ -104,6 +104,7 @@ export const contribute = {
   duplicate: {
     title: 'Is this the same place?',
     message: '“{{title}}” is already on the map, {{distance}} away.',
+    messageHere: '“{{title}}” is already on the map at this spot.',
     photos_one: 'If it is, your photo is added to it.',
     photos_other: 'If it is, your {{count}} photos are added to it.',
     same: 'Yes, open that one',
@@ -123,9 +124,9 @@ export const contribute = {
     saved: 'Your changes are saved.',
     resetTitle: 'Start verification again?',
     resetMessage_one:
-      'With another location or category, this place loses its confirmation and is unverified.',
+      'With another location or category, this place loses its confirmation and needs verifying again.',
     resetMessage_other:
-      'With another location or category, this place loses its {{count}} confirmations and is unverified.',
+      'With another location or category, this place loses its {{count}} confirmations and needs verifying again.',
     resetConfirm: 'Save anyway',
   },
   queue: {
@@ -138,14 +139,15 @@ export const contribute = {
       duplicate: 'Needs your answer',
       refused: 'Not sent',
     },
-    waitingMessage: 'It’s safe on this phone, and is sent automatically. Only you see it so far.',
-    rateLimited: 'You’ve reached today’s limit. It’s sent in {{delay}}.',
+    waitingMessage:
+      'It’s safe on this phone, and we’ll send it for you. Until then, only you see it.',
+    rateLimited: 'You’ve reached today’s limit. We’ll send it in {{delay}}.',
     paused: 'Sign in again to send what you saved.',
     resolve: 'Sort it out',
     yourPhoto: 'Your photo',
     photoOf: 'Photo of {{title}}',
     discardTitle: 'Discard it?',
-    discardMessage: 'It’s removed from this phone and won’t be sent.',
+    discardMessage: 'It will be removed from this phone and never sent.',
     discardPhotos_one: 'Its photo is discarded too.',
     discardPhotos_other: 'Its {{count}} photos are discarded too.',
     unreadable_one: '{{count}} item can’t be read',

@@ -22,7 +22,7 @@ export const leash = {
   otherwise: 'At other times: {{rule}}',
   signs: 'Local signs always come first.',
   editor: {
-    label: 'When does which rule apply?',
+    label: 'Which rule applies when?',
     hint: 'With dates, Kwispel tells everyone whether their dog can run free right now.',
     presets: {
       beach: 'Summer beach season',

@@ -2,6 +2,7 @@ export const place = {
   expand: 'Show all details',
   collapse: 'Show more of the map',
   distance: '{{distance}} away',
+  here: 'right here',
   navigate: 'Navigate',
   noMapApp: 'No map app could be opened. The place is at {{coordinates}}.',
   share: 'Share',
@@ -15,7 +16,7 @@ export const place = {
   notice: {
     hidden: 'Hidden by a moderator: {{reason}}',
     hiddenEffect:
-      'Only its author and moderators see it. It takes no confirmations, ratings or photos.',
+      'Only its author and moderators see it. No one can confirm it, rate it or add photos.',
     outdated: 'The latest details didn’t load.',
   },
   feature: {
@@ -31,6 +32,7 @@ export const place = {
     verified_one: '{{count}} confirmation',
     verified_other: '{{count}} confirmations',
     invitation: 'Are you here? Let others know it’s real.',
+    renewal: 'Are you here? Confirm that it’s still right.',
     thanks: 'You confirmed this place. Thank you!',
     offline: 'You need a connection to confirm.',
     needsLocation:
@@ -77,8 +79,8 @@ export const place = {
     remove: 'Remove from Saved',
     added: 'Saved on this phone.',
     full: 'You can save up to {{count}} places. Remove one first.',
-    emptyTitle: 'No favourites yet',
-    emptyMessage: 'Save the places you love. They stay on your phone, also without signal.',
+    emptyTitle: 'Nothing saved yet',
+    emptyMessage: 'Save the places you love. They stay on your phone, even without signal.',
     explore: 'Explore the map',
   },
 };

@@ -9,13 +9,13 @@ export const account: typeof en.account = {
       addPhoto: 'Connectez-vous pour ajouter une photo',
       confirm: 'Connectez-vous pour confirmer ce lieu',
       rate: 'Connectez-vous pour noter ce lieu',
-      report: 'Connectez-vous pour signaler ceci',
+      report: 'Connectez-vous pour faire un signalement',
       contributions: 'Connectez-vous pour voir vos ajouts',
       profile: 'Connectez-vous à Kwispel',
       expired: 'Reconnectez-vous',
     },
     message:
-      'Les maîtres font cette carte ensemble. C’est gratuit, et la consulter ne demande aucun compte.',
+      'Une carte créée par les maîtres de chiens. Elle est gratuite et se consulte sans compte.',
     expiredMessage: 'Votre session a pris fin. Ce que vous avez saisi est conservé.',
     offlineMessage: 'Vous êtes hors ligne. Il faut du réseau pour se connecter.',
     withEmail: 'Continuer par e-mail',
@@ -127,7 +127,7 @@ export const account: typeof en.account = {
     uploadsMessage_other:
       'Ils restent sur ce téléphone et ne partiront qu’à votre prochaine connexion ici.',
     confirm: 'Se déconnecter quand même',
-    done: 'Votre session est fermée.',
+    done: 'Déconnexion réussie.',
   },
   deletion: {
     action: 'Supprimer mon compte et mes données',

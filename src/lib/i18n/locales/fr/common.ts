@@ -15,7 +15,7 @@ export const common: typeof en.common = {
   no: 'Non',
   openSettings: 'Ouvrir les réglages',
   formerMember: 'un ancien membre',
-  offline: 'Hors ligne. Voici ce qui est sur ce téléphone.',
+  offline: 'Hors ligne : données enregistrées.',
   offlineTitle: 'Pas de connexion',
   offlineMessage: 'Vérifiez votre réseau et réessayez.',
   errorTitle: 'Le chargement a échoué',

@@ -48,8 +48,8 @@ export const contribute: typeof en.contribute = {
     fault: {
       too_many_vertices: 'Plus de {{count}} coins\u00a0: annulez le dernier.',
       self_intersection: 'Le contour se croise. Déplacez un coin ou annulez.',
-      too_small: 'Trop petit\u00a0: une zone fait au moins {{area}}.',
-      too_large: 'Trop grand\u00a0: une zone fait au plus {{area}}.',
+      too_small: 'Trop petit\u00a0: une zone doit faire au moins {{area}}.',
+      too_large: 'Trop grand\u00a0: une zone ne peut dépasser {{area}}.',
     },
   },
   form: {
@@ -91,13 +91,13 @@ export const contribute: typeof en.contribute = {
     remove: 'Retirer la photo {{number}}',
     camera: 'Prendre une photo',
     library: 'Choisir dans la galerie',
-    deniedTitle: 'L’appareil photo est désactivé',
+    deniedTitle: 'Pas d’accès à l’appareil photo',
     deniedMessage:
       'Autorisez l’appareil photo dans les réglages, ou choisissez une photo de la galerie.',
     failed: 'Impossible d’ajouter cette photo. Essayez-en une autre.',
   },
   draft: {
-    resumed: 'Vous en étiez ici.',
+    resumed: 'Vous en étiez là.',
     startOver: 'Recommencer',
     startOverTitle: 'Recommencer\u00a0?',
     startOverMessage: 'Ce que vous avez saisi sera effacé.',
@@ -108,6 +108,7 @@ export const contribute: typeof en.contribute = {
   duplicate: {
     title: 'Est-ce le même lieu\u00a0?',
     message: '«\u00a0{{title}}\u00a0» est déjà sur la carte, à {{distance}}.',
+    messageHere: '«\u00a0{{title}}\u00a0» figure déjà sur la carte à cet endroit.',
     photos_one: 'Si oui, votre photo y sera ajoutée.',
     photos_other: 'Si oui, vos {{count}} photos y seront ajoutées.',
     same: 'Oui, ouvrir ce lieu',
@@ -127,19 +128,19 @@ export const contribute: typeof en.contribute = {
     saved: 'Vos modifications sont enregistrées.',
     resetTitle: 'Recommencer la vérification\u00a0?',
     resetMessage_one:
-      'Avec une autre position ou catégorie, ce lieu perd sa confirmation et n’est pas vérifié.',
+      'Avec une autre position ou catégorie, ce lieu perd sa confirmation et devra être revérifié.',
     resetMessage_other:
-      'Avec une autre position ou catégorie, ce lieu perd ses {{count}} confirmations et n’est pas vérifié.',
+      'Avec une autre position ou catégorie, ce lieu perd ses {{count}} confirmations et devra être revérifié.',
     resetConfirm: 'Enregistrer quand même',
   },
   queue: {
     state: {
       queued: 'En attente d’envoi',
       sending: 'Envoi…',
-      offline: 'Attend le réseau',
+      offline: 'En attente de réseau',
       retrying: 'Nouvel essai bientôt',
       rateLimited: 'Envoi différé',
-      duplicate: 'Réponse attendue',
+      duplicate: 'Attend votre réponse',
       refused: 'Non envoyé',
     },
     waitingMessage:

@@ -15,7 +15,7 @@ export const common: typeof en.common = {
   no: 'Nee',
   openSettings: 'Open Instellingen',
   formerMember: 'een oud-lid',
-  offline: 'Je bent offline. Je ziet wat op deze telefoon staat.',
+  offline: 'Je bent offline en ziet wat al geladen is.',
   offlineTitle: 'Geen verbinding',
   offlineMessage: 'Controleer je bereik en probeer het opnieuw.',
   errorTitle: 'Laden is niet gelukt',
@@ -66,7 +66,7 @@ export const common: typeof en.common = {
     verified: 'Bevestigd',
     unverified: 'Onbevestigd',
     hidden: 'Verborgen',
-    waiting: 'Wacht op verzenden',
+    waiting: 'Nog te versturen',
   },
   noRatings: 'Nog geen beoordelingen',
   ratingSummary_one: '{{average}} sterren, {{count}} beoordeling',
@@ -74,9 +74,9 @@ export const common: typeof en.common = {
   location: {
     deniedTitle: 'Locatie staat uit',
     deniedMessage:
-      'Sta locatie toe in Instellingen om te zien waar je bent en wat er in de buurt is.',
-    unavailable: 'We vinden je positie niet. Kijk of locatie aanstaat.',
-    locateMe: 'Toon mijn positie',
+      'Geef in Instellingen toegang tot je locatie om te zien waar je bent en wat er in de buurt is.',
+    unavailable: 'We kunnen je locatie niet bepalen. Kijk of die aanstaat op je telefoon.',
+    locateMe: 'Toon mijn locatie',
     you: 'Je bent hier',
   },
 };

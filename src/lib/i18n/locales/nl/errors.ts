@@ -15,15 +15,15 @@ export const errors: typeof en.errors = {
   display_name_required: 'Kies eerst een naam in je profiel.',
   suspended: 'Je account is geschorst, dus je kunt niets bijdragen.',
   mail_unavailable: 'De e-mail kon niet worden verstuurd. Probeer het zo opnieuw.',
-  duplicate_place: 'Er staat al zo’n plek op {{distance}}.',
+  duplicate_place: 'Hier staat al zo’n plek op de kaart.',
   outside_coverage: 'Alleen plekken in Nederland en België',
   invalid_polygon: 'Deze omtrek klopt niet. Teken hem opnieuw.',
   place_hidden: 'Een moderator heeft deze plek verborgen.',
   own_place: 'Jij hebt deze plek toegevoegd, dus anderen bevestigen hem.',
   already_confirmed: 'Je hebt deze plek al bevestigd.',
-  too_far: 'Je bent te ver weg: {{distance}}. Kom binnen {{limit}} om te bevestigen.',
+  too_far: 'Je bent te ver weg: {{distance}}. Bevestigen kan tot op {{limit}} afstand.',
   location_imprecise:
-    'Je positie is niet nauwkeurig genoeg. Zet exacte locatie aan en probeer het opnieuw.',
+    'Je locatie is niet nauwkeurig genoeg. Zet exacte locatie aan en probeer het opnieuw.',
   photo_limit_reached: 'Deze plek heeft al 30 foto’s.',
   unsupported_image: 'We kunnen deze foto niet lezen. Probeer een andere.',
 };

@@ -3,7 +3,7 @@ import type { en } from '../en';
 export const search: typeof en.search = {
   clearText: 'Zoekterm wissen',
   startTitle: 'Waar ga je wandelen?',
-  startMessage: 'Zoek een hondvriendelijke plek, een plaats, straat of postcode.',
+  startMessage: 'Zoek op plek, plaatsnaam, straat of postcode.',
   recent: 'Recent gezocht',
   clearRecent: 'Wissen',
   places: 'Hondvriendelijke plekken',
