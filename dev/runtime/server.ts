@@ -49,7 +49,6 @@ export function buildServerEnvironment(
     MAIL_SERVER: LOOPBACK_ADDRESS,
     MAIL_PORT: String(smtpPort),
     MAIL_USE_TLS: 'false',
-    LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING',
     MAIL_DEFAULT_SENDER: 'Kwispel <kwispel@example.com>',
   };
 }

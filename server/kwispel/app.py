@@ -10,6 +10,7 @@ from kwispel.config import Settings, build_flask_config, load_settings
 from kwispel.error_handlers import register_error_handlers
 from kwispel.extensions import init_extensions
 from kwispel.geodata import setup as geodata
+from kwispel.geodata.coverage import load_country_areas
 from kwispel.logs import configure_logging, register_request_log
 from kwispel.media import setup as media
 from kwispel.moderation import setup as moderation
@@ -51,5 +52,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
 def start_worker(app: APIFlask) -> None:
     """Start what only a serving process needs, and a command or a migration must not run."""
     configure_logging(app.config["SETTINGS"].log_level)
+    # Takes half a second, which would otherwise delay the first new place.
+    load_country_areas()
     start_relay(app)
     get_scheduler(app).start()

@@ -1,5 +1,6 @@
 """Finds places by distance and by title."""
 
+import math
 from typing import Any
 
 from sqlalchemy import ColumnElement
@@ -28,16 +29,12 @@ def build_filter_conditions(filters: PlaceFilters) -> list[ColumnElement[bool]]:
     return [condition for is_set, condition in conditions if is_set]
 
 
-def measure_centroid_distance(position: Position) -> ColumnElement[Any]:
-    """An ordering by distance that the index on `centroid` serves."""
-    return Place.centroid.op("<->")(cast_to_geography(build_sql_point(position)))
-
-
 def find_nearby_places(query: NearbyQuery, viewer: User | None) -> list[PlaceSummary]:
+    origin = build_sql_point(Position(lat=query.lat, lon=query.lon))
     return list_places(
         viewer,
         *build_filter_conditions(query),
-        order_by=(measure_centroid_distance(Position(lat=query.lat, lon=query.lon)),),
+        order_by=(Place.centroid.op("<->")(cast_to_geography(origin)),),
         limit=NEARBY_PLACE_COUNT,
     )
 
@@ -52,7 +49,12 @@ def search_places(query: PlaceSearchQuery, viewer: User | None) -> list[PlaceSum
     prefix_first = Place.title_key.like("".join(words) + "%").desc()
     tie_breaker: Any = Place.title_key
     if query.lat is not None and query.lon is not None:
-        tie_breaker = measure_centroid_distance(Position(lat=query.lat, lon=query.lon))
+        # A planar distance, since a short `q` matches too many rows for a geodesic one.
+        north, east = (
+            Place.lat - query.lat,
+            (Place.lon - query.lon) * math.cos(math.radians(query.lat)),
+        )
+        tie_breaker = north * north + east * east
     return list_places(
         viewer, *conditions, order_by=(prefix_first, tie_breaker), limit=SEARCH_RESULT_COUNT
     )

@@ -84,6 +84,7 @@ class Place(Hideable, Model):
                 "author_id",
             ],
         ),
+        Index(None, "hidden_at", postgresql_where="hidden_at IS NOT NULL"),
         Index("ix_places_geometry", "geometry", postgresql_using="gist"),
         Index("ix_places_centroid", "centroid", postgresql_using="gist"),
         Index(
@@ -187,6 +188,7 @@ class Photo(Hideable, Model):
         ),
         CheckConstraint("(hidden_at IS NULL) = (hidden_reason IS NULL)", name="hidden_has_reason"),
         Index(None, "place_id", "created_at"),
+        Index(None, "hidden_at", postgresql_where="hidden_at IS NOT NULL"),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -212,6 +212,10 @@ def upgrade() -> None:
     create_place_indexes()
     create_confirmations_and_ratings()
     create_photos()
+    for table in ("places", "photos"):
+        op.create_index(
+            f"ix_{table}_hidden_at", table, ["hidden_at"], postgresql_where="hidden_at IS NOT NULL"
+        )
     op.execute(TRIGGERS)
 
 
