@@ -34,21 +34,19 @@ interface Reference {
   id: string;
 }
 
-export type UserOptions = Partial<Profile> & { password?: string; blockedIds?: string[] };
+type UserOptions = Partial<Profile> & { password?: string; blockedIds?: string[] };
 
-export interface PlaceOptions extends Partial<PlaceSummary> {
+interface PlaceOptions extends Partial<PlaceSummary> {
   /** Null for a former member. A new user by default. */
   author?: Reference | null;
 }
 
-export interface PhotoOptions extends Partial<
-  Pick<Photo, 'hidden' | 'hiddenReason' | 'createdAt'>
-> {
+interface PhotoOptions extends Partial<Pick<Photo, 'hidden' | 'hiddenReason' | 'createdAt'>> {
   place: Reference;
   uploader?: Reference;
 }
 
-export interface ReportOptions extends Partial<
+interface ReportOptions extends Partial<
   Pick<Schemas['Report'], 'reason' | 'note' | 'state' | 'createdAt'>
 > {
   /** A place or a photo. */

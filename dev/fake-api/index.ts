@@ -13,7 +13,7 @@ export { DEFAULT_PASSWORD, DEFAULT_POSITION, readSamplePhoto } from './factories
 export type { Fault } from './faults';
 export { createIdentityToken } from './routes/providers';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   route: RouteName;
   path: string;
   query: Record<string, string>;

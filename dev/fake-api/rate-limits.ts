@@ -1,8 +1,6 @@
-import { createError } from './errors';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { createError } from './errors';
 
 /** A fixed window per subject, which starts at the subject's first hit. */
 export class RateLimit {

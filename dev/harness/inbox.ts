@@ -5,7 +5,7 @@ import type { ServerUrls } from './server';
 const MAIL_TIMEOUT_MS = 10_000;
 const POLL_INTERVAL_MS = 25;
 
-export interface Mail {
+interface Mail {
   subject: string;
   text: string;
   code: string | undefined;

@@ -26,8 +26,10 @@ async function confirmFromDevicePosition(placeId: string): Promise<void> {
   const position = await locateDevice(i18n.t('place.confirm.needsLocation'));
   if (!position) return;
   const { confirmCount } = await confirmPlace(placeId, position);
-  const isDecisive = confirmCount === REQUIRED_CONFIRMATION_COUNT;
-  showSuccessToast(i18n.t(isDecisive ? 'place.confirm.nowVerified' : 'place.confirm.done'));
+  const hasReachedThreshold = confirmCount === REQUIRED_CONFIRMATION_COUNT;
+  showSuccessToast(
+    i18n.t(hasReachedThreshold ? 'place.confirm.nowVerified' : 'place.confirm.done'),
+  );
 }
 
 export function useConfirmation(placeId: string): Confirmation {

@@ -13,9 +13,11 @@ async function ensurePermissionWasAsked(): Promise<void> {
   if ((await refreshLocationPermission()) === 'undetermined') await requestLocationPermission();
 }
 
-/** Asks for permission on first use, and follows the position while the app is in front. */
+/** Asks for permission on first use, and follows the position while the app is in the foreground. */
 export function usePositionTracking(): void {
-  const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
   const isGranted = useStore(locationStore, (state) => state.permission === 'granted');
 
   useEffect(() => {
@@ -23,5 +25,8 @@ export function usePositionTracking(): void {
     return focusManager.subscribe(() => void refreshLocationPermission());
   }, []);
 
-  useEffect(() => (isGranted && isInFront ? trackPosition() : undefined), [isGranted, isInFront]);
+  useEffect(
+    () => (isGranted && isInForeground ? trackPosition() : undefined),
+    [isGranted, isInForeground],
+  );
 }

@@ -16,10 +16,6 @@ export function useOwnUploads(): Upload[] {
   return useMemo(() => uploads.filter((upload) => upload.ownerId === ownerId), [ownerId, uploads]);
 }
 
-export function useUploadCount(): number {
-  return useOwnUploads().length;
-}
-
 export function useUnreadableUploadCount(): number {
   const ownerId = useProfile()?.id;
   const keys = useStore(uploadStore, (queue) => queue.unreadableKeys);

@@ -3,8 +3,8 @@ import { create } from 'zustand';
 import { getPlatform } from '@/platform/current';
 import type { DevicePosition, LocationPermission, Unsubscribe } from '@/platform/types';
 
-import { askConfirmation } from './dialog';
 import { i18n } from './i18n';
+import { offerSettings } from './permissions';
 import { applyTimeout } from './timeout';
 import { showToast } from './toast';
 
@@ -47,18 +47,12 @@ export function trackPosition(): Unsubscribe {
   return () => void subscription.then((unsubscribe) => unsubscribe?.());
 }
 
-/** Says why the app needs location, and offers to open Settings. */
-export async function offerLocationSettings(title: string, message: string): Promise<void> {
-  const confirmLabel = i18n.t('common.openSettings');
-  if (await askConfirmation({ title, message, confirmLabel })) await getPlatform().openSettings();
-}
-
 /** Returns a fresh position, or null after telling the user why there is none. */
 export async function locateDevice(
   deniedMessage: string = i18n.t('common.location.deniedMessage'),
 ): Promise<DevicePosition | null> {
   if ((await requestLocationPermission()) !== 'granted') {
-    void offerLocationSettings(i18n.t('common.location.deniedTitle'), deniedMessage);
+    void offerSettings(i18n.t('common.location.deniedTitle'), deniedMessage);
     return null;
   }
   try {

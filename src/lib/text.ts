@@ -7,7 +7,7 @@ import { i18n } from './i18n';
 const INVISIBLE_CHARACTERS =
   /[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\u2800\u3164\ufeff\ud800-\udfff]/gu;
 
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').replaceAll('\r\n', '\n').normalize('NFC').trim();
 }
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountCard } from '@/components/profile/account-card';
 import { GuestCard } from '@/components/profile/guest-card';
-import { MemberCard } from '@/components/profile/member-card';
+import { ProfileCard } from '@/components/profile/profile-card';
 import { SettingsCard } from '@/components/profile/settings-card';
-import { SuspensionCard } from '@/components/profile/suspension-card';
+import { SuspensionNotice } from '@/components/profile/suspension-notice';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -20,8 +20,8 @@ export function ProfileScreen(): ReactNode {
       <OfflineBanner />
       {/* The key scrolls back to the top when the account changes. */}
       <ScreenBody key={profile?.id} isInTab>
-        {profile?.isSuspended && <SuspensionCard />}
-        {profile ? <MemberCard profile={profile} /> : <GuestCard />}
+        {profile?.isSuspended && <SuspensionNotice />}
+        {profile ? <ProfileCard profile={profile} /> : <GuestCard />}
         <SettingsCard profile={profile} />
         {profile && <AccountCard profile={profile} />}
       </ScreenBody>

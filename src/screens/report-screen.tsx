@@ -17,7 +17,7 @@ import { useProfile } from '@/hooks/use-profile';
 import { useWrite } from '@/hooks/use-write';
 import type { Member } from '@/lib/api/types';
 import { blockMember } from '@/lib/moderation/blocks';
-import { buildPreview } from '@/lib/moderation/describe-target';
+import { buildTargetSummary } from '@/lib/moderation/describe-target';
 import { confirmSanction } from '@/lib/moderation/dialogs';
 import { NOTE_RULE, reportFormSchema, sendReport } from '@/lib/moderation/report-form';
 import { showMap, type RootScreenProps } from '@/lib/navigation';
@@ -27,7 +27,7 @@ export function ReportScreen({ navigation, route }: RootScreenProps<'Report'>): 
   const { placeId, photoId } = route.params;
   const targetType = photoId ? 'photo' : 'place';
   const { detail } = usePlace(placeId);
-  const preview = detail && buildPreview(detail, photoId);
+  const preview = detail && buildTargetSummary(detail, photoId);
   const author = preview?.author;
   const profile = useProfile();
 

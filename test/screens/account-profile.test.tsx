@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/constants/durations';
 import { getProfile } from '@/lib/auth/session';
 import { navigationRef } from '@/lib/navigation';
 import { updateUploads, uploadStore } from '@/lib/uploads/store';
@@ -10,7 +11,6 @@ import { DEFAULT_PASSWORD, DEFAULT_POSITION } from '../../dev/fake-api';
 import { fakeApi, renderApp, restartApp, returnToForeground } from '../support/render-app';
 import { fillField, pressButton, signInThroughPrompt } from '../support/sign-in';
 
-const HOUR_MS = 3_600_000;
 const NEW_PASSWORD = 'battery staple';
 
 async function renderProfile(options = {}) {

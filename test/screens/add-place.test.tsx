@@ -5,7 +5,7 @@ import { BackHandler } from 'react-native';
 import { CATEGORY_STYLES } from '@/constants/categories';
 import { colors } from '@/constants/theme';
 import { endSession, startSession } from '@/lib/auth/session';
-import { countOwnUploads } from '@/lib/uploads/store';
+import { getOwnUploads } from '@/lib/uploads/store';
 
 import { buildSquare, DEFAULT_POSITION, offsetPosition } from '../../dev/fake-api';
 import { findMarker, moveMap } from '../support/map';
@@ -267,7 +267,7 @@ describe('the form', () => {
     await signInThroughPrompt(user);
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('De Kluif');
-    expect(countOwnUploads()).toBe(0);
+    expect(getOwnUploads()).toEqual([]);
   });
 
   it('steps back on Android’s back button', async () => {

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/lib/navigation';
 
+import { findMarker } from '../support/map';
 import { fakeApi, openUrl, renderApp, restartApp, returnToForeground } from '../support/render-app';
 
-const findMarker = (title: string) => screen.findByLabelText(new RegExp(`^${title},`));
 const getOpenPlaceId = () => navigationRef.getCurrentRoute()?.params?.placeId;
 
 async function renderMapWithPlace(options = {}) {

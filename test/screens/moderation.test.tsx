@@ -6,12 +6,12 @@ import { getCachedPlaces } from '@/lib/places/place-cache';
 import { findMarker, queryMarker } from '../support/map';
 import { fakeApi, renderApp, setOnline } from '../support/render-app';
 
-const navigate = (...route) => act(async () => navigationRef.navigate(...route));
+const openRoute = (...route) => act(async () => navigationRef.navigate(...route));
 const getRouteName = () => navigationRef.getCurrentRoute()?.name;
 const listReports = () => [...fakeApi.store.reports.values()];
 const getNoteInput = () => screen.getByLabelText('Note');
 
-async function press(role, name) {
+async function pressByRole(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
@@ -29,11 +29,11 @@ describe('reporting', () => {
   async function openReport(place, { photo, user = fakeApi.createUser() } = {}) {
     await renderApp({ user });
     await findMarker(place.title);
-    await navigate('Report', { placeId: place.id, photoId: photo?.id });
+    await openRoute('Report', { placeId: place.id, photoId: photo?.id });
   }
 
   async function fillInReport() {
-    await press('radio', /^Closed/);
+    await pressByRole('radio', /^Closed/);
     await fireEventAsync.changeText(getNoteInput(), 'Te huur');
   }
 
@@ -42,7 +42,7 @@ describe('reporting', () => {
     await openReport(place);
     await fillInReport();
 
-    await press('button', 'Send report');
+    await pressByRole('button', 'Send report');
 
     await waitFor(() => expect(getRouteName()).toBe('Map'));
     expect(listReports()).toMatchObject([
@@ -56,7 +56,7 @@ describe('reporting', () => {
     await openReport(place, { photo });
     await fillInReport();
 
-    await press('button', 'Send report');
+    await pressByRole('button', 'Send report');
 
     await screen.findByText(/A moderator will take a look/);
     expect(listReports()).toMatchObject([{ targetType: 'photo', targetId: photo.id }]);
@@ -73,7 +73,7 @@ describe('reporting', () => {
     await fillInReport();
     await fireEventAsync.changeText(getNoteInput(), 'x'.repeat(501));
 
-    await press('button', 'Send report');
+    await pressByRole('button', 'Send report');
 
     expect(await screen.findByText('Use at most 500 characters.')).toBeOnTheScreen();
   });
@@ -83,7 +83,7 @@ describe('reporting', () => {
     await fillInReport();
     fakeApi.addFault('POST /reports', { code: 'rate_limited', retryAfterSeconds: 7200 });
 
-    await press('button', 'Send report');
+    await pressByRole('button', 'Send report');
 
     expect(await screen.findByText(/Try again in 2 hours/)).toBeOnTheScreen();
     expect(getNoteInput()).toHaveDisplayValue('Te huur');
@@ -93,9 +93,9 @@ describe('reporting', () => {
     await openReport(createPlaceByJoris());
     await fillInReport();
     fakeApi.addFault('POST /reports', { drop: true, afterCommit: true, count: 1 });
-    await press('button', 'Send report');
+    await pressByRole('button', 'Send report');
 
-    await press('button', 'Try again');
+    await pressByRole('button', 'Try again');
 
     await waitFor(() => expect(getRouteName()).toBe('Map'));
     expect(listReports()).toHaveLength(1);
@@ -105,8 +105,8 @@ describe('reporting', () => {
     await openReport(createPlaceByJoris());
     await fillInReport();
 
-    await press('button', 'Close');
-    await press('button', 'Keep editing');
+    await pressByRole('button', 'Close');
+    await pressByRole('button', 'Keep editing');
 
     expect(getNoteInput()).toHaveDisplayValue('Te huur');
   });
@@ -114,7 +114,7 @@ describe('reporting', () => {
   it('takes a blocked member’s unverified place off the map', async () => {
     await openReport(createPlaceByJoris());
 
-    await press('button', 'Block Joris');
+    await pressByRole('button', 'Block Joris');
     await pressInDialog('Block Joris?', 'Block');
 
     await waitFor(() => expect(getRouteName()).toBe('Map'));
@@ -124,11 +124,11 @@ describe('reporting', () => {
   it('can still send a begun report after blocking', async () => {
     await openReport(createPlaceByJoris());
     await fillInReport();
-    await press('button', 'Block Joris');
+    await pressByRole('button', 'Block Joris');
     await pressInDialog('Block Joris?', 'Block');
     await waitFor(() => expect(getCachedPlaces()).toEqual([]));
 
-    await press('button', 'Send report');
+    await pressByRole('button', 'Send report');
 
     await waitFor(() => expect(listReports()).toHaveLength(1));
   });
@@ -154,11 +154,11 @@ describe('blocked members', () => {
   it('puts an unblocked member’s places back on the map', async () => {
     const place = createPlaceByJoris();
     await renderApp({ user: fakeApi.createUser({ blockedIds: [place.authorId] }) });
-    await navigate('BlockedMembers');
+    await openRoute('BlockedMembers');
 
-    await press('button', 'Unblock');
+    await pressByRole('button', 'Unblock');
     await screen.findByText('You haven’t blocked anyone');
-    await press('button', 'Back');
+    await pressByRole('button', 'Back');
 
     expect(await findMarker('De Brug')).toBeOnTheScreen();
   });
@@ -166,11 +166,11 @@ describe('blocked members', () => {
   it('shows a failed load as an error, and recovers on retry', async () => {
     const removeFault = fakeApi.addFault('GET /me/blocks', { drop: true });
     await renderApp({ user: fakeApi.createUser() });
-    await navigate('BlockedMembers');
+    await openRoute('BlockedMembers');
     await screen.findByText('No connection');
     removeFault();
 
-    await press('button', 'Try again');
+    await pressByRole('button', 'Try again');
 
     expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
   });
@@ -181,7 +181,7 @@ describe('the Reports tab', () => {
     user = fakeApi.createUser({ role: 'moderator', displayName: 'Maud' }),
   ) {
     await renderApp({ user });
-    await press('button', /^Reports/);
+    await pressByRole('button', /^Reports/);
   }
 
   function createReportedPlace(reasons = ['closed']) {
@@ -213,7 +213,7 @@ describe('the Reports tab', () => {
     for (const note of ['Een', 'Twee', 'Drie']) fakeApi.createReport({ target: place, note });
     await openReports();
 
-    await press('button', 'Show all 3 notes');
+    await pressByRole('button', 'Show all 3 notes');
 
     expect(screen.getAllByText(/^“/)).toHaveLength(3);
   });
@@ -222,7 +222,7 @@ describe('the Reports tab', () => {
     const place = createReportedPlace();
     await openReports();
 
-    await press('button', /added by Joris/);
+    await pressByRole('button', /added by Joris/);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({ params: { placeId: place.id } });
   });
@@ -231,8 +231,8 @@ describe('the Reports tab', () => {
     const place = createReportedPlace(['closed', 'closed', 'unsafe']);
     await openReports();
 
-    await press('button', 'Hide');
-    await press('button', 'Hide: Unsafe');
+    await pressByRole('button', 'Hide');
+    await pressByRole('button', 'Hide: Unsafe');
 
     await screen.findByText('All clear');
     expect(fakeApi.store.places.get(place.id).hiding.reason).toBe('unsafe');
@@ -242,7 +242,7 @@ describe('the Reports tab', () => {
     createReportedPlace(['closed', 'wrong']);
     await openReports();
 
-    await press('button', 'Dismiss');
+    await pressByRole('button', 'Dismiss');
     await pressInDialog('Dismiss these 2 reports?', 'Dismiss');
 
     await screen.findByText('All clear');
@@ -252,10 +252,10 @@ describe('the Reports tab', () => {
   it('drops a card that another moderator has handled', async () => {
     createReportedPlace();
     await openReports();
-    await press('button', 'Hide');
+    await pressByRole('button', 'Hide');
     listReports()[0].state = 'dismissed';
 
-    await press('button', 'Hide: Closed');
+    await pressByRole('button', 'Hide: Closed');
 
     await screen.findByText('All clear');
     expect(screen.getByText('This was already handled or removed.')).toBeOnTheScreen();
@@ -264,10 +264,10 @@ describe('the Reports tab', () => {
   it('keeps the card when a decision fails', async () => {
     createReportedPlace();
     await openReports();
-    await press('button', 'Hide');
+    await pressByRole('button', 'Hide');
     await setOnline(false);
 
-    await press('button', 'Hide: Closed');
+    await pressByRole('button', 'Hide: Closed');
 
     await screen.findByRole('button', { name: 'Try again' });
     expect(screen.getByRole('button', { name: 'Hide' })).toBeEnabled();
@@ -276,10 +276,10 @@ describe('the Reports tab', () => {
   it('shows new reports on returning to the tab', async () => {
     await openReports();
     await screen.findByText('All clear');
-    await press('button', /^Map/);
+    await pressByRole('button', /^Map/);
     createReportedPlace();
 
-    await press('button', /^Reports/);
+    await pressByRole('button', /^Reports/);
 
     expect(await screen.findByRole('tab', { name: 'Open 1' })).toBeOnTheScreen();
   });
@@ -290,9 +290,9 @@ describe('the Reports tab', () => {
   ])('unhides a %s', async (_type, createHiddenTarget) => {
     createHiddenTarget();
     await openReports();
-    await press('tab', 'Hidden');
+    await pressByRole('tab', 'Hidden');
 
-    await press('button', 'Unhide');
+    await pressByRole('button', 'Unhide');
 
     expect(await screen.findByText('Nothing is hidden')).toBeOnTheScreen();
   });
@@ -300,12 +300,12 @@ describe('the Reports tab', () => {
   it('suspends the author of a hidden place', async () => {
     createPlaceByJoris({ status: 'hidden' });
     await openReports();
-    await press('tab', 'Hidden');
+    await pressByRole('tab', 'Hidden');
 
-    await press('button', 'Suspend author');
+    await pressByRole('button', 'Suspend author');
     await pressInDialog('Suspend Joris?', 'Suspend');
     await screen.findByText('Author suspended');
-    await press('tab', 'Suspended');
+    await pressByRole('tab', 'Suspended');
 
     expect(await screen.findByText('By Maud · just now')).toBeOnTheScreen();
   });
@@ -313,9 +313,9 @@ describe('the Reports tab', () => {
   it('lifts a suspension', async () => {
     fakeApi.createUser({ displayName: 'Joris', isSuspended: true });
     await openReports();
-    await press('tab', 'Suspended');
+    await pressByRole('tab', 'Suspended');
 
-    await press('button', 'Lift');
+    await pressByRole('button', 'Lift');
     await pressInDialog('Lift the suspension of Joris?', 'Lift');
 
     expect(await screen.findByText('No one is suspended')).toBeOnTheScreen();

@@ -19,7 +19,7 @@ const signInSchema = z.object({
   language: languageSchema.default('nl'),
 }) satisfies z.ZodType<Schemas['ProviderSignIn']>;
 
-export type IdentityClaims = z.infer<typeof claimsSchema>;
+type IdentityClaims = z.infer<typeof claimsSchema>;
 
 export function createIdentityToken(claims: IdentityClaims): string {
   return JSON.stringify(claims);

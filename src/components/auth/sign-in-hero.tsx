@@ -23,7 +23,7 @@ export function SignInHero(): ReactNode {
 
   return (
     <View aria-hidden style={styles.hero}>
-      <View style={[styles.ground, { paddingTop: top + spacing.xl }]}>
+      <View style={[styles.background, { paddingTop: top + spacing.xl }]}>
         {PINS.map(({ category, position }) => (
           <View key={category} style={[styles.pin, position]}>
             <Pin category={category} state="verified" scale={isShortWindow ? 0.7 : 1} />
@@ -46,7 +46,7 @@ export function SignInHero(): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1 },
-  ground: { flexGrow: 1, justifyContent: 'center', backgroundColor: colors.primaryContainer },
+  background: { flexGrow: 1, justifyContent: 'center', backgroundColor: colors.primaryContainer },
   pin: { position: 'absolute' },
   // The overlap closes the seam that rounding to pixels can leave.
   curve: { marginTop: -1 },

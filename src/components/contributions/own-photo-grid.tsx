@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -7,6 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MediaImage } from '@/components/photos/media-image';
 import { WaitingPhotoTile } from '@/components/photos/waiting-photo-tile';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/list-states';
@@ -14,7 +14,6 @@ import { QueryList } from '@/components/ui/query-list';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useOwnUploads } from '@/hooks/use-uploads';
-import { getMediaSource } from '@/lib/api/media';
 import type { Photo, Schemas } from '@/lib/api/types';
 import { formatDate } from '@/lib/i18n/format';
 import { openPlace, showMap } from '@/lib/navigation';
@@ -45,9 +44,9 @@ const PhotoTile = memo(function PhotoTile({ photo, side }: { photo: Photo; side:
       <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
         {!photo.hidden && <ImageIcon size={28} color={colors.textCaption} strokeWidth={1.5} />}
       </View>
-      <Image
-        alt=""
-        source={getMediaSource(photo.mediaId, 'thumbnail')}
+      <MediaImage
+        mediaId={photo.mediaId}
+        size="thumbnail"
         transition={150}
         style={[StyleSheet.absoluteFill, photo.hidden && styles.hidden]}
       />

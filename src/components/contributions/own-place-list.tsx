@@ -17,7 +17,7 @@ import { contributionsQuery } from '@/lib/places/queries';
 import { ListHeading } from './list-heading';
 import { PhotoUploadCard, PlaceUploadCard, UnreadableUploadsCard } from './upload-card';
 
-function describeStanding({ status, hiddenReason, confirmCount }: PlaceSummary): string {
+function describeStatus({ status, hiddenReason, confirmCount }: PlaceSummary): string {
   if (hiddenReason) {
     return i18n.t('contribute.mine.hiddenBecause', {
       reason: i18n.t(`moderation.reasons.${hiddenReason}`),
@@ -61,7 +61,7 @@ export function OwnPlaceList(): ReactNode {
       isInTab
       query={query}
       getKey={({ id }) => id}
-      renderItem={(place) => <PlaceCard place={place} note={describeStanding(place)} />}
+      renderItem={(place) => <PlaceCard place={place} note={describeStatus(place)} />}
       localContent={hasQueueSection ? queueSection : undefined}
       header={hasQueueSection ? <ListHeading title={t('contribute.mine.onMap')} /> : undefined}
       emptyState={

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipField } from '@/components/ui/chip-field';
-import { LEASH_RULES, type LeashRule } from '@/lib/leash/schedule';
+import { LEASH_RULES } from '@/constants/enums';
+import type { LeashRule } from '@/lib/leash/schedule';
 
 interface LeashRuleFieldProps {
   label: string;

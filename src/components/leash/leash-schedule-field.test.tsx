@@ -20,8 +20,8 @@ function Form({ initialValue }) {
 
 const renderField = (value = EMPTY_SCHEDULE) =>
   render(<Form initialValue={value} />, { wrapper: PaperProvider });
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const choose = (name) => fireEvent.press(screen.getByRole('radio', { name }));
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const chooseOption = (name) => fireEvent.press(screen.getByRole('radio', { name }));
 const getSchedule = () => onChange.mock.lastCall[0];
 
 function openFirstPeriod(schedule) {
@@ -35,7 +35,7 @@ afterEach(() => jest.useRealTimers());
 it('reads a preset back after one press', () => {
   renderField();
 
-  choose('Breeding season');
+  chooseOption('Breeding season');
 
   expect(screen.getByText('15 Mar – 15 Jul: on the leash')).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ it('reads a preset back after one press', () => {
 it('clears a preset that is pressed again', () => {
   renderField(LEASH_PRESETS.breeding);
 
-  choose('Breeding season');
+  chooseOption('Breeding season');
 
   expect(getSchedule()).toEqual(EMPTY_SCHEDULE);
 });
@@ -57,7 +57,7 @@ it('offers no preset that would replace a custom schedule', () => {
 it('sets a default rule with the first period', () => {
   renderField();
 
-  press('Add a period');
+  pressButton('Add a period');
 
   expect(getSchedule().defaultLeashRule).toBe('off_leash');
 });
@@ -65,7 +65,7 @@ it('sets a default rule with the first period', () => {
 it('drops the default rule with the last period', () => {
   openFirstPeriod(LEASH_PRESETS.breeding);
 
-  press('Remove this period');
+  pressButton('Remove this period');
 
   expect(getSchedule()).toEqual(EMPTY_SCHEDULE);
 });
@@ -73,7 +73,7 @@ it('drops the default rule with the last period', () => {
 it('takes at most 6 periods', () => {
   renderField({ leashPeriods: Array(5).fill(BREEDING_PERIOD), defaultLeashRule: 'off_leash' });
 
-  press('Add a period');
+  pressButton('Add a period');
 
   expect(screen.queryByRole('button', { name: 'Add a period' })).toBeNull();
 });
@@ -81,9 +81,9 @@ it('takes at most 6 periods', () => {
 it('moves the 30th to the 29th when February is chosen', () => {
   openFirstPeriod(LEASH_PRESETS.beach);
 
-  press(/^Last day/);
-  choose('Feb');
-  press('Done');
+  pressButton(/^Last day/);
+  chooseOption('Feb');
+  pressButton('Done');
 
   expect(getSchedule().leashPeriods[0].endDate).toBe('02-29');
 });
@@ -91,9 +91,9 @@ it('moves the 30th to the 29th when February is chosen', () => {
 it('keeps a date whose dialog is cancelled', () => {
   openFirstPeriod(LEASH_PRESETS.breeding);
 
-  press(/^First day/);
-  choose('20');
-  press('Cancel');
+  pressButton(/^First day/);
+  chooseOption('20');
+  pressButton('Cancel');
 
   expect(screen.getByRole('button', { name: /^First day, 15\sMarch/ })).toBeOnTheScreen();
 });
@@ -101,10 +101,10 @@ it('keeps a date whose dialog is cancelled', () => {
 it('sets a time from its hour and its minutes', () => {
   openFirstPeriod(LEASH_PRESETS.beach);
 
-  press(/^From/);
-  choose('07');
-  choose(':30');
-  press('Done');
+  pressButton(/^From/);
+  chooseOption('07');
+  chooseOption(':30');
+  pressButton('Done');
 
   expect(getSchedule().leashPeriods[0].startTime).toBe('07:30');
 });
@@ -112,8 +112,8 @@ it('sets a time from its hour and its minutes', () => {
 it('refuses a start time that equals the end time', () => {
   openFirstPeriod(LEASH_PRESETS.beach);
 
-  press(/^From/);
-  choose('19');
+  pressButton(/^From/);
+  chooseOption('19');
 
   expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
 });
@@ -121,7 +121,7 @@ it('refuses a start time that equals the end time', () => {
 it('drops both times for a whole day', () => {
   openFirstPeriod(LEASH_PRESETS.beach);
 
-  choose('All day');
+  chooseOption('All day');
 
   expect(getSchedule().leashPeriods[0]).toMatchObject({ startTime: null, endTime: null });
 });

@@ -34,7 +34,7 @@ function PickerDialog({
   const [draft, setDraft] = useState(value);
   const error = findError?.(draft);
 
-  const accept = () => {
+  const acceptDraft = () => {
     onChange(draft);
     onClose();
   };
@@ -63,7 +63,7 @@ function PickerDialog({
           <Button
             label={t('common.done')}
             isDisabled={error !== undefined}
-            onPress={accept}
+            onPress={acceptDraft}
             style={styles.grow}
           />
         </View>
@@ -77,7 +77,7 @@ export function PickerButton(props: PickerButtonProps): ReactNode {
   const { label, value, formatValue = String } = props;
   const [isOpen, setIsOpen] = useState(false);
 
-  const open = () => {
+  const openDialog = () => {
     Keyboard.dismiss();
     setIsOpen(true);
   };
@@ -86,7 +86,7 @@ export function PickerButton(props: PickerButtonProps): ReactNode {
     <>
       <Touchable
         aria-label={`${label}, ${formatValue(value)}`}
-        onPress={open}
+        onPress={openDialog}
         style={styles.button}
       >
         <Text variant="caption">{label}</Text>

@@ -19,7 +19,7 @@ const GLYPHS = {
   hidden: 'M-3.2 0h6.4',
 };
 
-export type PinState = 'verified' | keyof typeof GLYPHS;
+type PinState = 'verified' | keyof typeof GLYPHS;
 
 interface PinProps {
   category: Category;

@@ -30,12 +30,12 @@ function PhotoTile({ photo, label }: { photo: Photo; label: string }): ReactNode
     Math.max(photo.width / photo.height, MIN_ASPECT_RATIO),
     MAX_ASPECT_RATIO,
   );
-  const open = () =>
+  const openViewer = () =>
     navigationRef.navigate('PhotoViewer', { placeId: photo.placeId, photoId: photo.id });
   return (
     <Touchable
       aria-label={label}
-      onPress={open}
+      onPress={openViewer}
       style={[styles.tile, { width: PHOTO_STRIP_HEIGHT * aspectRatio }]}
     >
       <MediaImage
@@ -60,14 +60,14 @@ function AddTile({
 }): ReactNode {
   const { t } = useTranslation();
   const remainingCount = MAX_PLACE_PHOTO_COUNT - photoCount;
-  const add = () => {
+  const addPhotos = () => {
     if (remainingCount <= 0) showToast(t('errors.photo_limit_reached'));
     else requireMember('addPhoto', () => void addPhotosToPlace(placeId, remainingCount));
   };
   return (
     <Touchable
       aria-label={t('place.photo.add')}
-      onPress={add}
+      onPress={addPhotos}
       style={[styles.addTile, isWide ? styles.wide : styles.narrow]}
     >
       <ImagePlus size={22} color={colors.textCaption} />

@@ -11,8 +11,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Size } from '@/lib/geometry/viewport';
 
-const MAX_SCALE = 4;
-const DOUBLE_TAP_SCALE = 2.5;
+const MAX_ZOOM_FACTOR = 4;
+const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
 
 /** `x` and `y` move the photo's centre away from the frame's centre. */
 type Zoom = Record<'scale' | 'x' | 'y', number>;
@@ -35,7 +35,7 @@ export function scaleAround(
   frame: Size,
 ): Zoom {
   'worklet';
-  const scale = clamp(zoom.scale * factor, 1, MAX_SCALE);
+  const scale = clamp(zoom.scale * factor, 1, MAX_ZOOM_FACTOR);
   const ratio = scale / zoom.scale;
   const focusX = focus.x - frame.width / 2;
   const focusY = focus.y - frame.height / 2;
@@ -78,7 +78,7 @@ export function useZoom(
     .maxDistance(20)
     .onStart(({ x, y }) => {
       const enlarged = limitOffset(
-        scaleAround(NO_ZOOM, DOUBLE_TAP_SCALE, { x, y }, frame),
+        scaleAround(NO_ZOOM, DOUBLE_TAP_ZOOM_FACTOR, { x, y }, frame),
         photo,
         frame,
       );

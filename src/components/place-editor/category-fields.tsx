@@ -7,10 +7,10 @@ import { LeashScheduleField } from '@/components/leash/leash-schedule-field';
 import { ChipField } from '@/components/ui/chip-field';
 import { TextField } from '@/components/ui/text-field';
 import { isZoneCategory } from '@/constants/categories';
+import { VENUE_TYPES } from '@/constants/enums';
 import type { Category } from '@/lib/api/types';
 import { SEASON_NOTE_RULE, type PlaceDetails } from '@/lib/places/details-schema';
 
-const VENUE_TYPES = ['cafe', 'restaurant', 'hotel', 'other'] as const;
 const ZONE_FEATURES = ['isFenced', 'hasSwimmingWater', 'hasLighting'] as const;
 
 type FeatureName = (typeof ZONE_FEATURES)[number] | 'isClosedInWinter';

@@ -1,10 +1,9 @@
-import { Image } from 'expo-image';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MediaImage } from '@/components/photos/media-image';
 import { CATEGORY_STYLES } from '@/constants/categories';
 import { radii } from '@/constants/theme';
-import { getMediaSource } from '@/lib/api/media';
 import type { Category } from '@/lib/api/types';
 
 interface CategoryTileProps {
@@ -28,9 +27,9 @@ export const CategoryTile = memo(function CategoryTile({
     <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: tint }]}>
       <Icon size={Math.min(size / 2, 28)} color={color} />
       {mediaId && (
-        <Image
-          alt=""
-          source={getMediaSource(mediaId, 'thumbnail')}
+        <MediaImage
+          mediaId={mediaId}
+          size="thumbnail"
           recyclingKey={mediaId}
           transition={150}
           style={StyleSheet.absoluteFill}

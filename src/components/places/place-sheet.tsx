@@ -116,8 +116,8 @@ export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
   const sheetRef = useRef<BottomSheet>(null);
 
   // The sheet calls `onClose` once it has slid away.
-  const slideAway = useCallback(() => sheetRef.current?.close(), []);
-  useBackButton(slideAway);
+  const closeSheet = useCallback(() => sheetRef.current?.close(), []);
+  useBackButton(closeSheet);
 
   return (
     <BottomSheet
@@ -136,7 +136,7 @@ export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
       animatedIndex={animatedIndex}
       onClose={onClose}
     >
-      <View testID="place-sheet" onAccessibilityEscape={slideAway} style={styles.sheet}>
+      <View testID="place-sheet" onAccessibilityEscape={closeSheet} style={styles.sheet}>
         <SheetHandle
           isExpanded={isExpanded}
           onPress={() => sheetRef.current?.snapToIndex(isExpanded ? PEEK_INDEX : EXPANDED_INDEX)}
@@ -146,8 +146,8 @@ export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
             onLayout={fitContent}
             style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
-            <SheetBody placeId={placeId} onClose={slideAway} onDeleted={onClose} />
-            <CloseButton onPress={slideAway} />
+            <SheetBody placeId={placeId} onClose={closeSheet} onDeleted={onClose} />
+            <CloseButton onPress={closeSheet} />
           </View>
         </BottomSheetScrollView>
       </View>

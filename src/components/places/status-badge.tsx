@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
 
-const LOOK_BY_STATUS = {
+const BADGE_PROPS_BY_STATUS = {
   verified: { tone: 'success', icon: BadgeCheck },
   unverified: { tone: 'unverified' },
   hidden: { tone: 'error', icon: EyeOff },
   waiting: { tone: 'neutral', icon: Clock },
 } as const;
 
-export function StatusBadge({ status }: { status: keyof typeof LOOK_BY_STATUS }): ReactNode {
+export function StatusBadge({ status }: { status: keyof typeof BADGE_PROPS_BY_STATUS }): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={t(`common.status.${status}`)} {...LOOK_BY_STATUS[status]} />;
+  return <Badge label={t(`common.status.${status}`)} {...BADGE_PROPS_BY_STATUS[status]} />;
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionCard, SectionRow } from '@/components/ui/section-card';
 import { Text } from '@/components/ui/text';
-import { useUploadCount } from '@/hooks/use-uploads';
+import { useOwnUploads } from '@/hooks/use-uploads';
 import { useWrite } from '@/hooks/use-write';
 import type { Profile } from '@/lib/api/types';
 import { deleteAccount, downloadData, signOut } from '@/lib/auth/account';
@@ -15,7 +15,7 @@ import { showSuccessToast, showToast } from '@/lib/toast';
 
 export function AccountCard({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
-  const uploadCount = useUploadCount();
+  const uploadCount = useOwnUploads().length;
   const download = useWrite(async () => {
     if (await downloadData()) showSuccessToast(t('account.profile.downloaded'));
   });

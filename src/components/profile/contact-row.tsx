@@ -11,10 +11,10 @@ export function ContactRow(): ReactNode {
   const { t } = useTranslation();
   const about = useQuery(aboutQuery);
 
-  async function writeMail(): Promise<void> {
+  async function openMailApp(): Promise<void> {
     const { data, error } = about.data ? about : await about.refetch();
     if (data) openLink(`mailto:${data.contactEmail}`);
-    else showErrorToast(error, writeMail);
+    else showErrorToast(error, openMailApp);
   }
 
   return (
@@ -22,7 +22,7 @@ export function ContactRow(): ReactNode {
       icon={Mail}
       label={t('account.about.contact')}
       value={about.data?.contactEmail}
-      onPress={writeMail}
+      onPress={openMailApp}
     />
   );
 }

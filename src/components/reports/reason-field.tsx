@@ -6,9 +6,9 @@ import { Divider } from 'react-native-paper';
 import { Field } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { REPORT_REASONS } from '@/constants/enums';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
-import { REPORT_REASONS } from '@/lib/moderation/report-form';
 
 interface ReasonFieldProps {
   targetType: Schemas['TargetType'];

@@ -6,10 +6,14 @@ import { CategoryTile } from '@/components/places/category-tile';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { joinFacts } from '@/lib/i18n/format';
-import { describeMember, describeTarget, type Preview } from '@/lib/moderation/describe-target';
+import {
+  describeMember,
+  describeTarget,
+  type TargetSummary,
+} from '@/lib/moderation/describe-target';
 
 interface TargetPreviewProps {
-  target: Preview;
+  target: TargetSummary;
   trailing?: ReactNode;
 }
 

@@ -15,11 +15,11 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { describeLocation, describePlace } from '@/lib/search/describe-result';
 import { openSearchResult } from '@/lib/search/open-result';
-import { getResultKey, isPlace, type Location, type SearchResult } from '@/lib/search/results';
+import { getResultKey, isPlace, type GeocodeResult, type SearchResult } from '@/lib/search/results';
 
 import { ROW_ICON_SIZE, SearchRow } from './search-row';
 
-const ICON_BY_KIND: Record<Location['kind'], LucideIcon> = {
+const ICON_BY_KIND: Record<GeocodeResult['kind'], LucideIcon> = {
   locality: BuildingComplex,
   municipality: MapIcon,
   district: MapIcon,
@@ -31,7 +31,7 @@ const ICON_BY_KIND: Record<Location['kind'], LucideIcon> = {
   address: House,
 };
 
-function LocationIcon({ kind }: Pick<Location, 'kind'>): ReactNode {
+function LocationIcon({ kind }: Pick<GeocodeResult, 'kind'>): ReactNode {
   const Icon = ICON_BY_KIND[kind];
   return (
     <View style={styles.locationIcon}>

@@ -13,12 +13,12 @@ import { Text } from './text';
 function OpenDialog({ request }: { request: DialogRequest }): ReactNode {
   const { t } = useTranslation();
   const { title, message, notes, choices, cancelLabel, close } = request;
-  const cancel = () => close(null);
+  const cancelDialog = () => close(null);
 
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Dialog visible onDismiss={cancel} style={styles.dialog}>
+    <Dialog visible onDismiss={cancelDialog} style={styles.dialog}>
       <ScrollView role="dialog" aria-label={title} style={styles.scroll}>
         <View style={styles.content}>
           <Text role="heading" variant="header">
@@ -38,7 +38,11 @@ function OpenDialog({ request }: { request: DialogRequest }): ReactNode {
             {choices.map(({ label, variant, icon }, index) => (
               <Button key={label} {...{ label, variant, icon }} onPress={() => close(index)} />
             ))}
-            <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={cancel} />
+            <Button
+              variant="text"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={cancelDialog}
+            />
           </View>
         </View>
       </ScrollView>

@@ -8,14 +8,17 @@ import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 interface ScreenProps {
   children: ReactNode;
-  /** Grey, as the ground for cards. */
+  /** Grey, as the background of cards. */
   hasCards?: boolean;
 }
 
 /** Android draws edge to edge, so the window shrinks for the keyboard on neither platform. */
 export function Screen({ children, hasCards }: ScreenProps): ReactNode {
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, hasCards && styles.ground]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, hasCards && styles.cardBackground]}
+    >
       {children}
     </KeyboardAvoidingView>
   );
@@ -54,7 +57,7 @@ export function ScreenBody({ children, footer, isInTab }: ScreenBodyProps): Reac
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
-  ground: { backgroundColor: colors.background },
+  cardBackground: { backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
   footer: {
     gap: spacing.sm,

@@ -34,7 +34,7 @@ export function UnderlineTabs<Value extends string>({
               color={isSelected ? colors.primary : colors.textCaption}
               isCentered
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              style={!isSelected && styles.idleLabel}
+              style={!isSelected && styles.unselectedLabel}
             >
               {tab.label}
             </Text>
@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     borderBottomColor: 'transparent',
   },
   selectedTab: { borderBottomColor: colors.primary },
-  idleLabel: { fontFamily: fonts.semiBold },
+  unselectedLabel: { fontFamily: fonts.semiBold },
 });

@@ -35,7 +35,7 @@ async function fetchWithSession(request: Request): Promise<Response> {
   return request.method === 'GET' ? fetchWithTimeout(request, null) : response;
 }
 
-export type ApiClient = ReturnType<typeof createClient<paths>>;
+type ApiClient = ReturnType<typeof createClient<paths>>;
 
 interface ApiResult<Data> {
   data?: Data;

@@ -1,4 +1,9 @@
-import { MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  MutationCache,
+  onlineManager,
+  QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
 
 import { promptSignIn } from '@/lib/auth/sign-in-prompt';
 
@@ -26,3 +31,9 @@ export const queryClient = new QueryClient({
     },
   }),
 });
+
+/** A request in flight may predate the change, so it is cancelled before the refetch. */
+export async function restartQueries(filters: QueryFilters): Promise<void> {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}

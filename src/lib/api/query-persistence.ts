@@ -8,7 +8,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 import type { z } from 'zod';
 
-import { tileMetadataSchema } from '@/lib/map/tiles';
+import { tileMetadataQuery, tileMetadataSchema } from '@/lib/map/tiles';
+import { contributionsQuery, PLACE_KEY } from '@/lib/places/queries';
 import { contributionsSchema, placeDetailSchema } from '@/lib/places/stored-schemas';
 import { takeWithinStorageLimit } from '@/lib/storage';
 import type { Unsubscribe } from '@/platform/types';
@@ -21,9 +22,9 @@ const WITHOUT_ERROR = { status: 'success', error: null, fetchFailureReason: null
 
 /** The queries that are kept for offline use, by the first element of their key. */
 const SCHEMA_BY_QUERY_NAME = new Map<unknown, z.ZodType>([
-  ['tileMetadata', tileMetadataSchema],
-  ['contributions', contributionsSchema],
-  ['place', placeDetailSchema],
+  [tileMetadataQuery.queryKey[0], tileMetadataSchema],
+  [contributionsQuery.queryKey[0], contributionsSchema],
+  [PLACE_KEY, placeDetailSchema],
 ]);
 
 type StoredQuery = DehydratedState['queries'][number];

@@ -10,14 +10,14 @@ export const MAX_PASSWORD_LENGTH = 128;
 export const CODE_LENGTH = 6;
 
 // Only catches typing errors. The server decides what an address is.
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
+const EMAIL_ADDRESS_REGEX = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
 
 export const displayNameSchema = createTextSchema(DISPLAY_NAME_RULE);
 
 export const emailSchema = z
   .string()
   .transform((email) => normalizeLine(email).toLowerCase())
-  .refine((email) => EMAIL_PATTERN.test(email), {
+  .refine((email) => EMAIL_ADDRESS_REGEX.test(email), {
     error: () => i18n.t('account.fields.invalidEmail'),
   });
 

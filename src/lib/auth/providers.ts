@@ -14,7 +14,7 @@ export const providersQuery = queryOptions({
   queryFn: ({ signal }) => callApi((client) => client.GET('/auth/providers', { signal })),
 });
 
-export interface ProviderSignIn {
+interface ProviderSignIn {
   path: '/auth/apple' | '/auth/google';
   authorize: Authorize;
 }

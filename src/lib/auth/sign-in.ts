@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { MINUTE_MS } from '@/constants/durations';
 import { callApi } from '@/lib/api/client';
 import type { Schemas, SessionGrant } from '@/lib/api/types';
 import { i18n } from '@/lib/i18n';
@@ -12,7 +13,7 @@ import { showSuccessToast } from '@/lib/toast';
 import { getProfile, startSession } from './session';
 import { continueAfterSignIn } from './sign-in-prompt';
 
-const MAIL_LIFETIME_MS = 10 * 60_000;
+const MAIL_LIFETIME_MS = 10 * MINUTE_MS;
 
 export type MailRequest =
   | { purpose: 'signIn' | 'passwordReset'; email: string }

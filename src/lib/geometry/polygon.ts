@@ -8,7 +8,7 @@ import type { Position } from '@/lib/api/types';
 
 import { toPosition, type LonLat } from './position';
 
-export const MIN_VERTEX_COUNT = 3;
+const MIN_VERTEX_COUNT = 3;
 export const MAX_VERTEX_COUNT = 100;
 export const MIN_AREA_M2 = 100;
 export const MAX_AREA_M2 = 5_000_000;

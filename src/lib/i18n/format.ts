@@ -1,10 +1,9 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
+
 import { i18n } from './index';
 
 const SQUARE_METERS_PER_HECTARE = 10_000;
 const SQUARE_METERS_PER_KM2 = 1_000_000;
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** English follows the European order of day and month, and the 24-hour clock. */
 function getLocale(): string {

@@ -2,10 +2,7 @@
  * Europe/Amsterdam, which Belgium shares, by the EU's summer time rule. Arithmetic gives the same
  * answer on every device, whereas Hermes delegates Intl time zones to the operating system, slowly.
  */
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
 
 const MARCH_INDEX = 2;
 const OCTOBER_INDEX = 9;

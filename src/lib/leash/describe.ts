@@ -34,8 +34,8 @@ export function describeNextChange(
 ): string | null {
   if (!nextChange) return null;
   const wallClock = toWallClock(nextChange.timeMs);
-  const distance = classifyChange(wallClock, toWallClock(nowMs));
-  return i18n.t(`leash.${rule === 'off_leash' ? 'until' : 'from'}.${distance}`, {
+  const timeCategory = classifyChange(wallClock, toWallClock(nowMs));
+  return i18n.t(`leash.${rule === 'off_leash' ? 'until' : 'from'}.${timeCategory}`, {
     rule: i18n.t(`leash.ruleInSentence.${nextChange.rule}`),
     time: toTime(wallClock.minuteOfDay),
     date: formatMonthDay(toMonthDay(wallClock.dayNumber)),

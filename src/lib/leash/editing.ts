@@ -1,7 +1,7 @@
 import type { LeashPeriod, LeashSchedule } from './schedule';
 
 export const LEASH_PRESET_NAMES = ['beach', 'breeding', 'evening'] as const;
-export type LeashPresetName = (typeof LEASH_PRESET_NAMES)[number];
+type LeashPresetName = (typeof LEASH_PRESET_NAMES)[number];
 
 export const EMPTY_SCHEDULE: LeashSchedule = { leashPeriods: [], defaultLeashRule: null };
 export const ALL_DAY = { startTime: null, endTime: null };

@@ -1,9 +1,8 @@
 /** One timer for every component that shows a leash rule. It runs only while it has a listener. */
 import { focusManager } from '@tanstack/react-query';
 
+import { MINUTE_MS } from '@/constants/durations';
 import type { Unsubscribe } from '@/platform/types';
-
-import { MINUTE_MS } from './amsterdam-time';
 
 const listeners = new Set<() => void>();
 let timer: ReturnType<typeof setTimeout> | undefined;

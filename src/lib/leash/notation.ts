@@ -1,5 +1,5 @@
 /** The API's "MM-DD" dates and "HH:MM" times. Both sort as text. */
-import { DAY_MS } from './amsterdam-time';
+import { DAY_MS } from '@/constants/durations';
 
 /** A year in which every "MM-DD" exists. */
 export const LEAP_YEAR = 2024;

@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 
-import { DAY_MS, getUtcOffset, HOUR_MS, MINUTE_MS } from './amsterdam-time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
+import { LEASH_RULES } from '@/constants/enums';
+
+import { getUtcOffset } from './amsterdam-time';
 import { toMonthDay, toTime } from './notation';
-import { getLeashStatus, LEASH_RULES, LOOKAHEAD_MS } from './schedule';
+import { getLeashStatus, LOOKAHEAD_MS } from './schedule';
 
 const SEED = 20270328;
 
@@ -17,7 +20,7 @@ function buildSchedule(defaultLeashRule, ...periods) {
   return { leashPeriods, defaultLeashRule };
 }
 
-function memoize(compute) {
+function memoizeFunction(compute) {
   const results = new Map();
   return (key) => results.get(key) ?? results.set(key, compute(key)).get(key);
 }
@@ -129,7 +132,7 @@ describe('against the time zone database', () => {
     dateStyle: 'short',
     timeStyle: 'short',
   });
-  const getReferenceOffsetMs = memoize(
+  const getReferenceOffsetMs = memoizeFunction(
     (timeMs) => Date.parse(`${formatter.format(timeMs).replace(' ', 'T')}Z`) - timeMs,
   );
 
@@ -142,7 +145,7 @@ describe('against the time zone database', () => {
     const twoYears = [...leapYearDates, ...leapYearDates];
     const startIndex = twoYears.indexOf(startDate);
     const dates = twoYears.slice(startIndex, twoYears.indexOf(endDate, startIndex) + 1);
-    const startsOnDay = memoize((dayMs) => dates.includes(toMonthDay(dayMs / DAY_MS)));
+    const startsOnDay = memoizeFunction((dayMs) => dates.includes(toMonthDay(dayMs / DAY_MS)));
     const [startMs, endMs] = [startTime, endTime].map((time) =>
       Date.parse(`1970-01-01T${time ?? '00:00'}Z`),
     );

@@ -1,6 +1,8 @@
+import { DAY_MS, MINUTE_MS } from '@/constants/durations';
+import { LEASH_RULES } from '@/constants/enums';
 import type { PlaceSummary, Schemas } from '@/lib/api/types';
 
-import { DAY_MS, getUtcOffset, MINUTE_MS, toWallClock, type WallClock } from './amsterdam-time';
+import { getUtcOffset, toWallClock, type WallClock } from './amsterdam-time';
 import { toMinuteOfDay, toMonthDay, toTime } from './notation';
 
 export type LeashRule = Schemas['LeashRule'];
@@ -17,9 +19,6 @@ export interface LeashStatus {
   /** Null when `rule` holds for the whole coming year. */
   nextChange: LeashChange | null;
 }
-
-/** From the most lenient to the strictest. */
-export const LEASH_RULES = ['off_leash', 'leashed', 'prohibited'] as const;
 
 const MINUTES_PER_DAY = 24 * 60;
 // A date is shown without its year, so a later change would be misread.

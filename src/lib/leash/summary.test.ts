@@ -7,7 +7,7 @@ import { summarizeLeashRules } from './summary';
 
 const replaceNoBreakSpaces = (text) => text.replaceAll('\u00a0', ' ');
 
-function summarize(schedule, time = '2027-01-10T12:00+01:00') {
+function getSummary(schedule, time = '2027-01-10T12:00+01:00') {
   const nowMs = Date.parse(time);
   const { headline, nextChange } = summarizeLeashRules(
     true,
@@ -27,7 +27,7 @@ it.each([
   ['breeding', '2027-03-14T12:00+01:00', 'Off-leash now, until midnight'],
   ['breeding', '2027-04-01T12:00+02:00', 'On the leash now, off-leash from 16 July'],
 ])('describes the %s preset at %s as "%s"', (presetName, time, expectedText) => {
-  expect(summarize(LEASH_PRESETS[presetName], time)).toBe(expectedText);
+  expect(getSummary(LEASH_PRESETS[presetName], time)).toBe(expectedText);
 });
 
 it.each([
@@ -36,7 +36,7 @@ it.each([
 ])('writes the date of a change in %s', async (language, expectedText) => {
   await i18n.changeLanguage(language);
 
-  expect(summarize(LEASH_PRESETS.beach)).toBe(expectedText);
+  expect(getSummary(LEASH_PRESETS.beach)).toBe(expectedText);
 });
 
 it('says that a zone that is not seasonal is off-leash all year', () => {

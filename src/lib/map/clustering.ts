@@ -19,7 +19,7 @@ const ZOOM_TOLERANCE = 0.2;
 const MAX_SPREAD_COUNT = 12;
 const SERVER_CLUSTER_ZOOM_STEP = 2;
 
-export interface PinItem {
+interface PinItem {
   place: PlaceSummary;
   position: Position;
 }
@@ -29,13 +29,13 @@ export interface ClusterItem extends PlaceCluster {
   expansionZoom: number;
 }
 
-export interface MapItems {
+interface MapItems {
   pins: PinItem[];
   clusters: ClusterItem[];
 }
 
 type Properties = { count: number; place?: PlaceSummary };
-export type ClusterIndex = Supercluster<Properties, Properties>;
+type ClusterIndex = Supercluster<Properties, Properties>;
 
 /** Markers closer than this many points merge. An overview keeps more of the map free. */
 export function getClusterRadius(zoom: number): number {

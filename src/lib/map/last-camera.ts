@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { HOUR_MS } from '@/constants/durations';
 import type { Camera } from '@/lib/geometry/viewport';
 import { positionSchema } from '@/lib/places/stored-schemas';
 import { createPersistedStore } from '@/lib/storage';
 
-const RECENT_VISIT_MS = 6 * 60 * 60 * 1000;
+const RECENT_VISIT_MS = 6 * HOUR_MS;
 
 const lastCameraStore = createPersistedStore<{ camera: Camera | null; savedAt: number }>({
   name: 'camera',

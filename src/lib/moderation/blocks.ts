@@ -1,9 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/client';
+import { restartQueries } from '@/lib/api/query-client';
 import type { Member } from '@/lib/api/types';
 import { i18n } from '@/lib/i18n';
-import { refreshAllPlaces, restartQueries } from '@/lib/places/changes';
+import { refreshAllPlaces } from '@/lib/places/changes';
 import { removeCachedPlaces } from '@/lib/places/place-cache';
 import { showSuccessToast } from '@/lib/toast';
 

@@ -3,10 +3,16 @@ import { i18n } from '@/lib/i18n';
 
 import type { ModerationTarget } from './report-groups';
 
-export type Preview = Pick<ModerationTarget, 'type' | 'title' | 'category' | 'mediaId' | 'author'>;
+export type TargetSummary = Pick<
+  ModerationTarget,
+  'type' | 'title' | 'category' | 'mediaId' | 'author'
+>;
 
-/** Previews `place`, or its photo `photoId`. Returns undefined when that photo is gone. */
-export function buildPreview(place: PlaceDetail, photoId?: string): Preview | undefined {
+/** Summarises `place`, or its photo `photoId`. Returns undefined when that photo is gone. */
+export function buildTargetSummary(
+  place: PlaceDetail,
+  photoId?: string,
+): TargetSummary | undefined {
   const { title, category, author, photos } = place;
   if (photoId === undefined) return { type: 'place', title, category, mediaId: null, author };
   const photo = photos.find(({ id }) => id === photoId);
@@ -15,7 +21,7 @@ export function buildPreview(place: PlaceDetail, photoId?: string): Preview | un
   );
 }
 
-export function describeTarget({ type, title }: Preview): string {
+export function describeTarget({ type, title }: TargetSummary): string {
   return type === 'photo' ? i18n.t('moderation.photoOf', { title }) : title;
 }
 

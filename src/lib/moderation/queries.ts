@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/client';
-import { restartQueries } from '@/lib/places/changes';
+import { restartQueries } from '@/lib/api/query-client';
 
 import { groupByTarget } from './report-groups';
 

@@ -1,18 +1,11 @@
 import { z } from 'zod';
 
+import { REPORT_REASONS } from '@/constants/enums';
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 import { i18n } from '@/lib/i18n';
 import { createTextSchema, type TextRule } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toast';
-
-export const REPORT_REASONS = [
-  'wrong',
-  'closed',
-  'unsafe',
-  'inappropriate',
-  'other',
-] as const satisfies Schemas['ReportReason'][];
 
 export const NOTE_RULE: TextRule = { minLength: 0, maxLength: 500, isMultiline: true };
 

@@ -3,8 +3,8 @@ import { queryClient } from '@/lib/api/query-client';
 import type { Photo, PlaceDetail, Schemas } from '@/lib/api/types';
 import { getProfile } from '@/lib/auth/session';
 
-import { applyPlaceChange, refreshPlace } from './changes';
-import { contributionsQuery, getPlaceKey } from './queries';
+import { applyPhotosChange, applyPlaceChange } from './changes';
+import { contributionsQuery } from './queries';
 
 type Contributions = Schemas['Contributions'];
 
@@ -34,9 +34,5 @@ export function applyNewPhoto(photo: Photo): void {
   updateContributions(photo.uploader.id, ({ photos }) => ({
     photos: [photo, ...omitItem(photos, photo.id)],
   }));
-  queryClient.setQueryData<PlaceDetail | null>(
-    getPlaceKey(photo.placeId),
-    (place) => place && { ...place, photos: [...omitItem(place.photos, photo.id), photo] },
-  );
-  refreshPlace(photo.placeId);
+  applyPhotosChange(photo.placeId, (photos) => [...omitItem(photos, photo.id), photo]);
 }

@@ -1,24 +1,22 @@
 /** Keeps every cache in step after a write. */
-import type { QueryFilters } from '@tanstack/react-query';
-
-import { queryClient } from '@/lib/api/query-client';
-import type { PlaceDetail } from '@/lib/api/types';
+import { queryClient, restartQueries } from '@/lib/api/query-client';
+import type { Photo, PlaceDetail } from '@/lib/api/types';
 
 import { removeCachedPlaces } from './place-cache';
-import { cachePlaceDetail, contributionsQuery, getPlaceKey, PLACE_KEY, PLACE_LIST_KEY } from './queries';
+import {
+  cachePlaceDetail,
+  contributionsQuery,
+  getPlaceKey,
+  PLACE_KEY,
+  PLACE_LIST_KEY,
+} from './queries';
 
-/** An answer that is already under way may predate the write, so it is cancelled first. */
-export async function restartQueries(filters: QueryFilters): Promise<void> {
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
-}
-
-export function refreshPlaceLists(): void {
+function refreshPlaceLists(): void {
   void restartQueries({ queryKey: [PLACE_LIST_KEY] });
   void restartQueries({ queryKey: contributionsQuery.queryKey });
 }
 
-/** Call this after a write whose answer is not the place, such as a photo upload. */
+/** Call this after a write whose response is not the place, such as hiding it. */
 export function refreshPlace(placeId: string): void {
   void restartQueries({ queryKey: getPlaceKey(placeId) });
   refreshPlaceLists();
@@ -46,4 +44,13 @@ export function applyPlaceChange(place: PlaceDetail): void {
 export function applyPlaceRemoval(placeId: string): void {
   removeCachedPlaces(({ id }) => id === placeId);
   setPlaceData(placeId, null);
+}
+
+/** Call this after a write that adds or removes a photo. */
+export function applyPhotosChange(placeId: string, update: (photos: Photo[]) => Photo[]): void {
+  queryClient.setQueryData<PlaceDetail | null>(
+    getPlaceKey(placeId),
+    (place) => place && { ...place, photos: update(place.photos) },
+  );
+  refreshPlace(placeId);
 }

@@ -34,7 +34,7 @@ export function updatePlaceContent(placeId: string, content: PlaceContent): Prom
 
 /** The server resets a place's verification for exactly these changes. */
 export function changesCategoryOrGeometry(before: PlaceContent, after: PlaceContent): boolean {
-  const serialize = ({ category, point, polygon }: PlaceContent) =>
+  const serializeVerifiedFields = ({ category, point, polygon }: PlaceContent) =>
     JSON.stringify([category, point?.lat, point?.lon, polygon]);
-  return serialize(before) !== serialize(after);
+  return serializeVerifiedFields(before) !== serializeVerifiedFields(after);
 }

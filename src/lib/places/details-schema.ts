@@ -36,7 +36,7 @@ export const EMPTY_DETAILS: PlaceDetails = {
 };
 
 /** Clears the answers to the questions that the form does not show for `category`. */
-export function clearInapplicableDetails(details: PlaceDetails, category: Category): PlaceDetails {
+function clearInapplicableDetails(details: PlaceDetails, category: Category): PlaceDetails {
   const { title, description, photoIds, venueType, dogsInside, isClosedInWinter } = details;
   const { seasonal, isFenced, hasSwimmingWater, hasLighting } = details;
   const { seasonNote, leashPeriods, defaultLeashRule } = details;

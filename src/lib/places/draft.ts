@@ -9,7 +9,7 @@ import { createPersistedStore } from '@/lib/storage';
 
 import type { PlaceContent } from './content';
 import { EMPTY_DETAILS, placeDetailsSchema, type PlaceDetails } from './details-schema';
-import { positionSchema } from './stored-schemas';
+import { positionSchema, verticesSchema } from './stored-schemas';
 
 export const DRAFT_STEPS = ['category', 'location', 'details'] as const;
 
@@ -19,7 +19,7 @@ const draftSchema = z.object({
   step: z.enum(DRAFT_STEPS),
   category: z.enum(CATEGORIES).nullable(),
   point: positionSchema.nullable(),
-  vertices: z.array(z.tuple([z.number(), z.number()])),
+  vertices: verticesSchema,
   details: placeDetailsSchema,
 });
 

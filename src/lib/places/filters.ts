@@ -14,7 +14,7 @@ const filtersSchema = z.object({
 });
 
 export type PlaceFilters = z.infer<typeof filtersSchema>;
-export type FilterFlag = Exclude<keyof PlaceFilters, 'categories'>;
+type FilterFlag = Exclude<keyof PlaceFilters, 'categories'>;
 
 export const NO_FILTERS: PlaceFilters = {
   categories: [],

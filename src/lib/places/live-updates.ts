@@ -2,12 +2,11 @@ import type { Query } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 
 import { getApiUrl } from '@/lib/api/client';
-import { queryClient } from '@/lib/api/query-client';
+import { queryClient, restartQueries } from '@/lib/api/query-client';
 import type { Position } from '@/lib/api/types';
 import { containsPosition, expandBounds, type Bounds } from '@/lib/geometry/bounds';
 import type { Unsubscribe } from '@/platform/types';
 
-import { restartQueries } from './changes';
 import { getCachedPlaces } from './place-cache';
 import { contributionsQuery, getPlaceKey, PLACE_LIST_KEY } from './queries';
 

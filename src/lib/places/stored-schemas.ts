@@ -2,11 +2,13 @@
 import { z } from 'zod';
 
 import { CATEGORIES } from '@/constants/categories';
+import { COUNTRIES, LEASH_RULES, REPORT_REASONS, VENUE_TYPES } from '@/constants/enums';
 import type { Photo, PlaceDetail, PlaceSummary, Schemas } from '@/lib/api/types';
 
 export const positionSchema = z.object({ lat: z.number(), lon: z.number() });
-const leashRuleSchema = z.enum(['leashed', 'prohibited', 'off_leash']);
-const hiddenReasonSchema = z.enum(['wrong', 'closed', 'unsafe', 'inappropriate', 'other']);
+export const verticesSchema = z.array(z.tuple([z.number(), z.number()]));
+const leashRuleSchema = z.enum(LEASH_RULES);
+const hiddenReasonSchema = z.enum(REPORT_REASONS);
 const memberSchema = z.object({ id: z.string(), displayName: z.string() });
 
 export const placeSummarySchema = z.object({
@@ -15,12 +17,12 @@ export const placeSummarySchema = z.object({
   category: z.enum(CATEGORIES),
   geometryType: z.enum(['point', 'polygon']),
   point: positionSchema.nullable(),
-  polygon: z.array(z.tuple([z.number(), z.number()])).nullable(),
+  polygon: verticesSchema.nullable(),
   centroid: positionSchema,
   areaM2: z.number().nullable(),
   title: z.string(),
   description: z.string(),
-  venueType: z.enum(['cafe', 'restaurant', 'hotel', 'other']).nullable(),
+  venueType: z.enum(VENUE_TYPES).nullable(),
   dogsInside: z.boolean().nullable(),
   seasonal: z.boolean().nullable(),
   seasonNote: z.string().nullable(),
@@ -38,7 +40,7 @@ export const placeSummarySchema = z.object({
   hasSwimmingWater: z.boolean().nullable(),
   hasLighting: z.boolean().nullable(),
   isClosedInWinter: z.boolean().nullable(),
-  country: z.enum(['NL', 'BE']),
+  country: z.enum(COUNTRIES),
   status: z.enum(['unverified', 'verified', 'hidden']),
   hiddenReason: hiddenReasonSchema.nullable(),
   confirmCount: z.number(),

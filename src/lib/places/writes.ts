@@ -1,13 +1,11 @@
 /** Requests that change an existing place. Each updates the caches with the server's answer. */
 import { callApi } from '@/lib/api/client';
 import { hasErrorCode } from '@/lib/api/errors';
-import { queryClient } from '@/lib/api/query-client';
 import type { Photo, PlaceDetail } from '@/lib/api/types';
 import { getProfile } from '@/lib/auth/session';
 import type { DevicePosition } from '@/platform/types';
 
-import { applyPlaceChange, applyPlaceRemoval, refreshPlace } from './changes';
-import { getPlaceKey } from './queries';
+import { applyPhotosChange, applyPlaceChange, applyPlaceRemoval, refreshPlace } from './changes';
 
 async function applyResponse(placeId: string, request: Promise<PlaceDetail>): Promise<PlaceDetail> {
   const memberId = getProfile()?.id;
@@ -57,9 +55,5 @@ export async function deletePlace(placeId: string): Promise<void> {
 export async function deletePhoto(photo: Photo): Promise<void> {
   const params = { path: { photo_id: photo.id } };
   await callApi((client) => client.DELETE('/photos/{photo_id}', { params })).catch(ignoreNotFound);
-  queryClient.setQueryData<PlaceDetail | null>(
-    getPlaceKey(photo.placeId),
-    (place) => place && { ...place, photos: place.photos.filter(({ id }) => id !== photo.id) },
-  );
-  refreshPlace(photo.placeId);
+  applyPhotosChange(photo.placeId, (photos) => photos.filter(({ id }) => id !== photo.id));
 }

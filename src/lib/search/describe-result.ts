@@ -3,7 +3,7 @@ import { i18n } from '@/lib/i18n';
 import { joinFacts } from '@/lib/i18n/format';
 import { describeDogsInside, describePlaceKind } from '@/lib/places/describe-place';
 
-import type { Location } from './results';
+import type { GeocodeResult } from './results';
 
 interface ResultDescription {
   title: string;
@@ -20,13 +20,13 @@ export function describePlace(place: PlaceSummary): ResultDescription {
 }
 
 /** Towns, streets and addresses are recognisable without a word for their kind. */
-function describeKind({ kind }: Location): string | null {
+function describeKind({ kind }: GeocodeResult): string | null {
   const isObvious = kind === 'locality' || kind === 'street' || kind === 'address';
   return isObvious ? null : i18n.t(`search.kind.${kind}`);
 }
 
 /** The name that the user typed comes first: "Luik (Liège)". */
-export function describeLocation(location: Location): ResultDescription {
+export function describeLocation(location: GeocodeResult): ResultDescription {
   const { name, matchedName, parent, country } = location;
   const area = [parent, i18n.t(`search.country.${country}`)].filter(Boolean).join(', ');
   return {

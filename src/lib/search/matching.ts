@@ -3,7 +3,7 @@
 const NON_WORD_CHARACTERS = /[^a-z0-9\u00df-\u02af\u0370-\u1fff]+/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -5,9 +5,9 @@ import { openPlace, showMap } from '@/lib/navigation';
 import { cachePlaces } from '@/lib/places/place-cache';
 
 import { addRecentSearch } from './recent-searches';
-import { isPlace, type Location, type SearchResult } from './results';
+import { isPlace, type GeocodeResult, type SearchResult } from './results';
 
-const ZOOM_BY_KIND: Record<Location['kind'], number> = {
+const ZOOM_BY_KIND: Record<GeocodeResult['kind'], number> = {
   municipality: 11,
   locality: 12,
   district: 14,
@@ -22,7 +22,7 @@ const ZOOM_BY_KIND: Record<Location['kind'], number> = {
 const MIN_MARKED_ZOOM = 15;
 
 /** The location that the map marks, until the user presses the marker or chooses another result. */
-export const markedLocationStore = create<{ location: Location | null }>(() => ({
+export const markedLocationStore = create<{ location: GeocodeResult | null }>(() => ({
   location: null,
 }));
 
@@ -30,7 +30,7 @@ export function clearMarkedLocation(): void {
   markedLocationStore.setState({ location: null });
 }
 
-function showLocation(location: Location): void {
+function showLocation(location: GeocodeResult): void {
   const zoom = ZOOM_BY_KIND[location.kind];
   if (zoom >= MIN_MARKED_ZOOM) markedLocationStore.setState({ location });
   showMap({ camera: { center: { lat: location.lat, lon: location.lon }, zoom } });

@@ -1,16 +1,17 @@
 import { z } from 'zod';
 
+import { COUNTRIES } from '@/constants/enums';
 import type { PlaceSummary } from '@/lib/api/types';
 import { createPersistedStore } from '@/lib/storage';
 
-import { getResultKey, isPlace, type Location, type SearchResult } from './results';
+import { getResultKey, isPlace, type GeocodeResult, type SearchResult } from './results';
 
 const MAX_RECENT_SEARCH_COUNT = 8;
 
 /** A place is kept by id, so that it leaves the list once it is deleted or hidden. */
-type RecentSearch = string | Location;
+type RecentSearch = string | GeocodeResult;
 
-const locationSchema: z.ZodType<Location> = z.object({
+const locationSchema: z.ZodType<GeocodeResult> = z.object({
   name: z.string(),
   matchedName: z.string().nullable(),
   kind: z.enum([
@@ -25,7 +26,7 @@ const locationSchema: z.ZodType<Location> = z.object({
     'address',
   ]),
   parent: z.string().nullable(),
-  country: z.enum(['NL', 'BE']),
+  country: z.enum(COUNTRIES),
   lat: z.number(),
   lon: z.number(),
 });
@@ -53,7 +54,7 @@ export function clearRecentSearches(): void {
   recentSearchesStore.setState({ searches: [] });
 }
 
-export function getRecentLocations(): Location[] {
+export function getRecentLocations(): GeocodeResult[] {
   return recentSearchesStore.getState().searches.filter((search) => typeof search !== 'string');
 }
 

@@ -12,14 +12,14 @@ import { matchesQuery, toSearchKey } from './matching';
 export const MAX_QUERY_LENGTH = 100;
 const MAX_CACHED_RESULT_COUNT = 20;
 
-export type Location = Schemas['GeocodeResult'];
-export type SearchResult = PlaceSummary | Location;
+export type GeocodeResult = Schemas['GeocodeResult'];
+export type SearchResult = PlaceSummary | GeocodeResult;
 
 export interface SearchResults {
   /** The query that these results answer. */
   query: string;
   places: PlaceSummary[];
-  locations: Location[];
+  locations: GeocodeResult[];
 }
 
 export function isPlace(result: SearchResult): result is PlaceSummary {
@@ -57,7 +57,7 @@ export function createSearchQuery(
 export function searchDevice(
   query: string,
   origin: Position | undefined,
-  knownLocations: Location[],
+  knownLocations: GeocodeResult[],
 ): SearchResults {
   const places = getCachedPlaces().filter(({ title }) => matchesQuery(title, query));
   return {

@@ -21,7 +21,7 @@ import {
 } from './store';
 import { createPhotoUploads, createPlaceUpload, listPhotoIds, type Upload } from './upload';
 
-export type SubmitOutcome = 'sent' | 'waiting';
+type SubmitOutcome = 'sent' | 'waiting';
 
 /** Replaces a place's entry and those of its photos. */
 function replaceUploads(placeId: string, replacements: Upload[]): Promise<void> {

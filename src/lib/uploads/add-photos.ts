@@ -4,10 +4,11 @@ import uuid from 'react-native-uuid';
 
 import { MAX_PHOTOS_PER_ADDITION } from '@/constants/limits';
 import { getProfile } from '@/lib/auth/session';
-import { askChoice, askConfirmation } from '@/lib/dialog';
+import { askChoice } from '@/lib/dialog';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { i18n } from '@/lib/i18n';
 import { UserFacingError } from '@/lib/i18n/describe-error';
+import { offerSettings } from '@/lib/permissions';
 import { showErrorToast } from '@/lib/toast';
 import { getPlatform } from '@/platform/current';
 import type { PhotoSource } from '@/platform/photos';
@@ -30,15 +31,6 @@ function askPhotoSource(): Promise<PhotoSource | null> {
   });
 }
 
-async function offerCameraSettings(): Promise<void> {
-  const isAccepted = await askConfirmation({
-    title: i18n.t('contribute.photos.deniedTitle'),
-    message: i18n.t('contribute.photos.deniedMessage'),
-    confirmLabel: i18n.t('common.openSettings'),
-  });
-  if (isAccepted) await getPlatform().openSettings();
-}
-
 function showPhotoFailure(cause: unknown): void {
   showErrorToast(new UserFacingError(i18n.t('contribute.photos.failed'), { cause }));
 }
@@ -49,7 +41,10 @@ async function pickSourceUris(maxCount: number): Promise<string[]> {
   const result = await getPlatform().photos.pick(source, maxCount);
   // Some Android pickers ignore the limit.
   if (result !== 'denied') return result.slice(0, maxCount);
-  await offerCameraSettings();
+  await offerSettings(
+    i18n.t('contribute.photos.deniedTitle'),
+    i18n.t('contribute.photos.deniedMessage'),
+  );
   return [];
 }
 

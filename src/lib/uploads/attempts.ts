@@ -1,8 +1,10 @@
 /** What the queue knows only in memory: a restart tries every entry at once. */
 import { create } from 'zustand';
 
+import { MINUTE_MS } from '@/constants/durations';
+
 const FIRST_BACKOFF_MS = 2_000;
-const MAX_BACKOFF_MS = 5 * 60_000;
+const MAX_BACKOFF_MS = 5 * MINUTE_MS;
 
 export interface Backoff {
   failureCount: number;

@@ -67,9 +67,9 @@ async function sendPhoto(upload: PhotoUpload): Promise<Photo> {
     });
   if (status === 401) await expireSession(token);
 
-  const answer = parseJson(body);
-  const photo = photoSchema.safeParse(answer).data;
-  if (!photo) throw toApiError(status, answer);
+  const responseBody = parseJson(body);
+  const photo = photoSchema.safeParse(responseBody).data;
+  if (!photo) throw toApiError(status, responseBody);
   return photo;
 }
 

@@ -37,18 +37,18 @@ async function resolveDuplicate(upload: Upload, details: Record<string, unknown>
 }
 
 function listChoices(upload: Upload): DialogChoice<Action>[] {
-  const edit = () => navigationRef.navigate('EditUpload', { uploadId: upload.id });
-  const retry = () => retryUpload(upload.id);
-  const discard = () => promptForDiscard(upload);
+  const editEntry = () => navigationRef.navigate('EditUpload', { uploadId: upload.id });
+  const retryEntry = () => retryUpload(upload.id);
+  const discardEntry = () => promptForDiscard(upload);
   const choices: DialogChoice<Action>[] = [];
   if (upload.refusal && upload.kind === 'place') {
-    choices.push({ value: edit, label: i18n.t('common.edit') });
+    choices.push({ value: editEntry, label: i18n.t('common.edit') });
   }
   // These two have the same answer every time.
   if (upload.refusal && !['unsupported_image', 'not_found'].includes(upload.refusal.code)) {
-    choices.push({ value: retry, label: i18n.t('common.retry'), variant: 'secondary' });
+    choices.push({ value: retryEntry, label: i18n.t('common.retry'), variant: 'secondary' });
   }
-  choices.push({ value: discard, label: i18n.t('contribute.discard'), variant: 'secondary' });
+  choices.push({ value: discardEntry, label: i18n.t('contribute.discard'), variant: 'secondary' });
   return choices;
 }
 

@@ -13,7 +13,7 @@ import { uploadSchema, type Upload } from './upload';
 
 const KEY_PREFIX = 'kwispel.upload.';
 
-export type UploadKey = Pick<Upload, 'id' | 'ownerId'>;
+type UploadKey = Pick<Upload, 'id' | 'ownerId'>;
 
 interface Queue {
   /** Of every account, oldest first. */
@@ -111,8 +111,4 @@ export function removeUnreadableUploads(ownerId: string): Promise<void> {
 export function getOwnUploads(): Upload[] {
   const ownerId = getProfile()?.id;
   return uploadStore.getState().uploads.filter((upload) => upload.ownerId === ownerId);
-}
-
-export function countOwnUploads(): number {
-  return getOwnUploads().length;
 }

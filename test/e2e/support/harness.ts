@@ -13,7 +13,7 @@ import {
 // The first start builds the template database.
 const START_TIMEOUT_MS = 180_000;
 
-export interface Harness extends ServerUrls {
+interface Harness extends ServerUrls {
   openDevice(options?: DeviceOptions): Promise<Device>;
 }
 

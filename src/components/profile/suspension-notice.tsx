@@ -7,7 +7,7 @@ import { colors } from '@/constants/theme';
 
 import { ContactRow } from './contact-row';
 
-export function SuspensionCard(): ReactNode {
+export function SuspensionNotice(): ReactNode {
   const { t } = useTranslation();
   return (
     <SectionCard title={t('account.profile.suspendedTitle')}>

@@ -30,7 +30,7 @@ function Statistic({ name, count }: { name: 'places' | 'photos' | 'confirmed'; c
   );
 }
 
-export function MemberCard({ profile }: { profile: Profile }): ReactNode {
+export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: contributions } = useQuery(contributionsQuery);
