@@ -11,10 +11,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DialogHost } from '@/components/ui/dialog-host';
+import { DialogOutlet } from '@/components/ui/dialog-outlet';
 import { ErrorBoundary } from '@/components/ui/error-boundary';
 import { ErrorState } from '@/components/ui/list-states';
-import { ToastHost } from '@/components/ui/toast-host';
+import { ToastOutlet } from '@/components/ui/toast-outlet';
 import { navigationTheme, paperTheme } from '@/constants/library-themes';
 import { queryClient } from '@/lib/api/query-client';
 import { navigationRef } from '@/lib/navigation';
@@ -59,8 +59,8 @@ export function App({ platform }: { platform: Platform }): ReactNode {
                 <RootNavigator />
               </NavigationContainer>
             </ErrorBoundary>
-            <DialogHost />
-            <ToastHost />
+            <DialogOutlet />
+            <ToastOutlet />
           </PaperProvider>
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ContactRow } from '@/components/profile/contact-row';
 import { DataCredits } from '@/components/profile/data-credits';
+import { GroupCard, GroupRow } from '@/components/ui/group-card';
 import { Logo } from '@/components/ui/logo';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { SectionCard, SectionRow } from '@/components/ui/section-card';
 import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
 import { openLegalPage } from '@/lib/about';
@@ -27,19 +27,19 @@ export function AboutScreen(): ReactNode {
             {t('account.about.summary')}
           </Text>
         </View>
-        <SectionCard>
-          <SectionRow
+        <GroupCard>
+          <GroupRow
             icon={HeartHandshake}
             label={t('account.about.rules')}
             onPress={() => openLegalPage('/terms')}
           />
-          <SectionRow
+          <GroupRow
             icon={ShieldCheck}
             label={t('account.about.privacy')}
             onPress={() => openLegalPage('/privacy')}
           />
           <ContactRow />
-        </SectionCard>
+        </GroupCard>
         <DataCredits />
         <Text variant="caption" isCentered>
           {t('account.about.version', { version: Constants.expoConfig?.version })}

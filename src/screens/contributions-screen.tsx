@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/list-states';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { UnderlineTabs } from '@/components/ui/underline-tabs';
+import { TabStrip } from '@/components/ui/tab-strip';
 import { useProfile } from '@/hooks/use-profile';
 import { useOwnUploads } from '@/hooks/use-uploads';
 import { promptSignIn } from '@/lib/auth/sign-in-prompt';
@@ -36,7 +36,7 @@ function Contributions(): ReactNode {
   return (
     <Screen hasCards>
       <ScreenHeader title={t('contribute.mine.title')} hasDivider={false} />
-      <UnderlineTabs
+      <TabStrip
         tabs={[createTab('places'), createTab('photos')]}
         value={selectedTab}
         onChange={setSelectedTab}

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RadioRow, GroupCard } from '@/components/ui/group-card';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { RadioRow, SectionCard } from '@/components/ui/section-card';
 import { Text } from '@/components/ui/text';
 import { useProfile } from '@/hooks/use-profile';
 import type { Language } from '@/lib/api/types';
@@ -39,7 +39,7 @@ export function LanguageScreen(): ReactNode {
     <Screen hasCards>
       <ScreenHeader leading="back" title={t('account.language.title')} />
       <ScreenBody>
-        <SectionCard>
+        <GroupCard>
           <View role="radiogroup" aria-label={t('account.language.title')}>
             {LANGUAGES.map((language) => (
               <RadioRow
@@ -50,7 +50,7 @@ export function LanguageScreen(): ReactNode {
               />
             ))}
           </View>
-        </SectionCard>
+        </GroupCard>
         {profile && <Text variant="caption">{t('account.language.mailHint')}</Text>}
       </ScreenBody>
     </Screen>

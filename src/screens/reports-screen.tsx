@@ -7,7 +7,7 @@ import { HiddenList, ReportQueue, SuspensionList } from '@/components/reports/mo
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { UnderlineTabs } from '@/components/ui/underline-tabs';
+import { TabStrip } from '@/components/ui/tab-strip';
 import { refreshModerationLists, reportGroupsQuery } from '@/lib/moderation/queries';
 
 function refreshOnFocus(): void {
@@ -23,7 +23,7 @@ export function ReportsScreen(): ReactNode {
   return (
     <Screen hasCards>
       <ScreenHeader title={t('moderation.queue.title')} hasDivider={false} />
-      <UnderlineTabs
+      <TabStrip
         tabs={[
           { value: 'queue', label: t('moderation.queue.tab') + (openCount ? ` ${openCount}` : '') },
           { value: 'hidden', label: t('moderation.hidden.tab') },

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { ChipField } from '@/components/ui/chip-field';
+import { ChoiceChips } from '@/components/ui/choice-chips';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
@@ -52,7 +52,7 @@ function TimeFields({ period, onChange }: PeriodProps): ReactNode {
 
   return (
     <>
-      <ChipField
+      <ChoiceChips
         label={t('leash.editor.hours')}
         options={[
           { value: true, label: t('leash.editor.allDay') },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipField } from '@/components/ui/chip-field';
+import { ChoiceChips } from '@/components/ui/choice-chips';
 import { LEASH_RULES } from '@/constants/enums';
 import type { LeashRule } from '@/lib/leash/schedule';
 
@@ -15,5 +15,5 @@ interface LeashRuleFieldProps {
 export function LeashRuleField(props: LeashRuleFieldProps): ReactNode {
   const { t } = useTranslation();
   const options = LEASH_RULES.map((rule) => ({ value: rule, label: t(`leash.rule.${rule}`) }));
-  return <ChipField {...props} options={options} />;
+  return <ChoiceChips {...props} options={options} />;
 }

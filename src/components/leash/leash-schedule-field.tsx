@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { ChipField } from '@/components/ui/chip-field';
+import { ChoiceChips } from '@/components/ui/choice-chips';
 import { Field } from '@/components/ui/field';
 import { MAX_LEASH_PERIOD_COUNT } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
@@ -36,7 +36,7 @@ function PresetField({ value, onChange }: LeashScheduleFieldProps): ReactNode {
   const isCustom = value.leashPeriods.length > 0 && !presetName;
 
   return (
-    <ChipField
+    <ChoiceChips
       isOptional
       label={t('leash.editor.label')}
       hint={t(value.leashPeriods.length > 0 ? 'leash.editor.checkHint' : 'leash.editor.hint')}

@@ -4,7 +4,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LeashScheduleField } from '@/components/leash/leash-schedule-field';
-import { ChipField } from '@/components/ui/chip-field';
+import { ChoiceChips } from '@/components/ui/choice-chips';
 import { TextField } from '@/components/ui/text-field';
 import { isZoneCategory } from '@/constants/categories';
 import { VENUE_TYPES } from '@/constants/enums';
@@ -33,7 +33,7 @@ function ChoiceField<Name extends ChoiceName>({
   const { t } = useTranslation();
   const { field, fieldState } = useController<PlaceDetails, ChoiceName>({ control, name });
   return (
-    <ChipField<PlaceDetails[ChoiceName]>
+    <ChoiceChips<PlaceDetails[ChoiceName]>
       label={t(`contribute.form.${name as ChoiceName}`)}
       options={options}
       value={field.value}

@@ -4,7 +4,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionCard, SectionRow } from '@/components/ui/section-card';
+import { GroupCard, GroupRow } from '@/components/ui/group-card';
 import { Text } from '@/components/ui/text';
 import { useOwnUploads } from '@/hooks/use-uploads';
 import { useWrite } from '@/hooks/use-write';
@@ -49,22 +49,22 @@ export function AccountCard({ profile }: { profile: Profile }): ReactNode {
   }
 
   return (
-    <SectionCard title={t('account.profile.account')}>
+    <GroupCard title={t('account.profile.account')}>
       {profile.email !== null && <Text variant="caption">{profile.email}</Text>}
-      <SectionRow
+      <GroupRow
         icon={Download}
         label={t('account.profile.download')}
         isLoading={download.isPending}
         onPress={() => download.mutate()}
       />
-      <SectionRow icon={LogOut} label={t('account.signOut.action')} onPress={confirmSignOut} />
-      <SectionRow
+      <GroupRow icon={LogOut} label={t('account.signOut.action')} onPress={confirmSignOut} />
+      <GroupRow
         isDestructive
         icon={Trash2}
         label={t('account.deletion.action')}
         isLoading={deletion.isPending}
         onPress={confirmDeletion}
       />
-    </SectionCard>
+    </GroupCard>
   );
 }

@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionRow } from '@/components/ui/section-card';
+import { GroupRow } from '@/components/ui/group-card';
 import { aboutQuery, openLink } from '@/lib/about';
 import { showErrorToast } from '@/lib/toast';
 
@@ -18,7 +18,7 @@ export function ContactRow(): ReactNode {
   }
 
   return (
-    <SectionRow
+    <GroupRow
       icon={Mail}
       label={t('account.about.contact')}
       value={about.data?.contactEmail}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SectionCard } from '@/components/ui/section-card';
+import { GroupCard } from '@/components/ui/group-card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, spacing } from '@/constants/theme';
@@ -33,7 +33,7 @@ const SOURCES = [
 export function DataCredits(): ReactNode {
   const { t } = useTranslation();
   return (
-    <SectionCard title={t('account.about.creditsTitle')}>
+    <GroupCard title={t('account.about.creditsTitle')}>
       {SOURCES.map(({ key, name, url }) => (
         <Touchable key={key} role="link" onPress={() => openLink(url)} style={styles.source}>
           <Text variant="label" color={colors.primary}>
@@ -42,7 +42,7 @@ export function DataCredits(): ReactNode {
           <Text variant="caption">{t(`account.about.credits.${key}`)}</Text>
         </Touchable>
       ))}
-    </SectionCard>
+    </GroupCard>
   );
 }
 

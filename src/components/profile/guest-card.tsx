@@ -2,14 +2,14 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GroupCard } from '@/components/ui/group-card';
 import { EmptyState } from '@/components/ui/list-states';
-import { SectionCard } from '@/components/ui/section-card';
 import { promptSignIn } from '@/lib/auth/sign-in-prompt';
 
 export function GuestCard(): ReactNode {
   const { t } = useTranslation();
   return (
-    <SectionCard>
+    <GroupCard>
       <EmptyState
         isCompact
         icon={UserRound}
@@ -17,6 +17,6 @@ export function GuestCard(): ReactNode {
         message={t('account.profile.guestMessage')}
         action={{ label: t('account.signIn.action'), onPress: () => promptSignIn('profile') }}
       />
-    </SectionCard>
+    </GroupCard>
   );
 }

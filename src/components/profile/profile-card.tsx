@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
+import { GroupCard } from '@/components/ui/group-card';
 import { IconButton } from '@/components/ui/icon-button';
-import { SectionCard } from '@/components/ui/section-card';
 import { Text } from '@/components/ui/text';
 import { colors, COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import type { Profile } from '@/lib/api/types';
@@ -37,7 +37,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
   const month = formatDateTime(new Date(profile.createdAt), { month: 'long', year: 'numeric' });
 
   return (
-    <SectionCard>
+    <GroupCard>
       <View style={styles.identity}>
         <Avatar name={profile.displayName ?? '?'} size={56} />
         <View style={styles.names}>
@@ -62,7 +62,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
         <Statistic name="photos" count={contributions?.photos.length} />
         <Statistic name="confirmed" count={contributions?.confirmationCount} />
       </View>
-    </SectionCard>
+    </GroupCard>
   );
 }
 

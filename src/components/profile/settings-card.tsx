@@ -6,7 +6,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionCard, SectionRow } from '@/components/ui/section-card';
+import { GroupCard, GroupRow } from '@/components/ui/group-card';
 import type { Profile } from '@/lib/api/types';
 
 export function SettingsCard({ profile }: { profile: Profile | null }): ReactNode {
@@ -15,15 +15,15 @@ export function SettingsCard({ profile }: { profile: Profile | null }): ReactNod
   const isActiveMember = profile !== null && !profile.isSuspended;
 
   return (
-    <SectionCard title={t('account.profile.settings')}>
-      <SectionRow
+    <GroupCard title={t('account.profile.settings')}>
+      <GroupRow
         icon={Languages}
         label={t('account.language.title')}
         value={t('account.language.name')}
         onPress={() => navigation.navigate('Language')}
       />
       {isActiveMember && profile.email !== null && (
-        <SectionRow
+        <GroupRow
           icon={KeyRound}
           label={t('account.fields.password')}
           value={profile.hasPassword ? undefined : t('account.password.notSet')}
@@ -31,17 +31,17 @@ export function SettingsCard({ profile }: { profile: Profile | null }): ReactNod
         />
       )}
       {isActiveMember && (
-        <SectionRow
+        <GroupRow
           icon={Ban}
           label={t('account.profile.blockedMembers')}
           onPress={() => navigation.navigate('BlockedMembers')}
         />
       )}
-      <SectionRow
+      <GroupRow
         icon={Info}
         label={t('account.profile.about')}
         onPress={() => navigation.navigate('About')}
       />
-    </SectionCard>
+    </GroupCard>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionCard } from '@/components/ui/section-card';
+import { GroupCard } from '@/components/ui/group-card';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 
@@ -10,9 +10,9 @@ import { ContactRow } from './contact-row';
 export function SuspensionNotice(): ReactNode {
   const { t } = useTranslation();
   return (
-    <SectionCard title={t('account.profile.suspendedTitle')}>
+    <GroupCard title={t('account.profile.suspendedTitle')}>
       <Text color={colors.error}>{t('account.profile.suspendedMessage')}</Text>
       <ContactRow />
-    </SectionCard>
+    </GroupCard>
   );
 }

@@ -23,7 +23,7 @@ interface ConfirmationCardProps {
 }
 
 /** The translation key of the reason why the member cannot confirm, if there is one. */
-function findObstacle({ isAuthor, hasConfirmed }: ConfirmationCardProps, isOnline: boolean) {
+function findDisabledReason({ isAuthor, hasConfirmed }: ConfirmationCardProps, isOnline: boolean) {
   if (isAuthor) return 'errors.own_place';
   if (hasConfirmed) return 'place.confirm.thanks';
   return isOnline ? null : 'place.confirm.offline';
@@ -52,7 +52,7 @@ export function ConfirmationCard(props: ConfirmationCardProps): ReactNode {
   const { t } = useTranslation();
   const { confirm, isPending, refusal } = useConfirmation(place.id);
   const sheet = useBottomSheet();
-  const obstacle = findObstacle(props, useIsOnline());
+  const disabledReason = findDisabledReason(props, useIsOnline());
   const isVerified = place.status === 'verified';
   const counts = { count: place.confirmCount, required: REQUIRED_CONFIRMATION_COUNT };
 
@@ -65,7 +65,7 @@ export function ConfirmationCard(props: ConfirmationCardProps): ReactNode {
   return (
     <View style={[styles.card, isVerified && styles.verified]}>
       {/* Above the button, which can be the last thing in view on a small phone. */}
-      {refusal && !obstacle && <Refusal refusal={refusal} />}
+      {refusal && !disabledReason && <Refusal refusal={refusal} />}
       <View style={styles.row}>
         <View style={styles.progress}>
           <ConfirmationRing confirmCount={place.confirmCount} isVerified={isVerified} />
@@ -74,7 +74,10 @@ export function ConfirmationCard(props: ConfirmationCardProps): ReactNode {
               {t(isVerified ? 'place.confirm.verified' : 'place.confirm.progress', counts)}
             </Text>
             <Text variant="caption" color={colors.textSecondary}>
-              {t(obstacle ?? (isVerified ? 'place.confirm.renewal' : 'place.confirm.invitation'))}
+              {t(
+                disabledReason ??
+                  (isVerified ? 'place.confirm.renewal' : 'place.confirm.invitation'),
+              )}
             </Text>
           </View>
         </View>
@@ -82,7 +85,7 @@ export function ConfirmationCard(props: ConfirmationCardProps): ReactNode {
           <Button
             label={t('place.confirm.action')}
             variant={isVerified ? 'secondary' : 'primary'}
-            isDisabled={obstacle !== null}
+            isDisabled={disabledReason !== null}
             isLoading={isPending}
             onPress={handleConfirm}
             style={styles.button}

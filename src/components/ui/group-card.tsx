@@ -9,13 +9,7 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export function SectionCard({
-  title,
-  children,
-}: {
-  title?: string;
-  children: ReactNode;
-}): ReactNode {
+export function GroupCard({ title, children }: { title?: string; children: ReactNode }): ReactNode {
   return (
     <View style={styles.card}>
       {title !== undefined && (
@@ -28,7 +22,7 @@ export function SectionCard({
   );
 }
 
-interface SectionRowProps {
+interface GroupRowProps {
   label: string;
   onPress: () => void;
   icon?: LucideIcon;
@@ -38,14 +32,14 @@ interface SectionRowProps {
   isLoading?: boolean;
 }
 
-export function SectionRow({
+export function GroupRow({
   label,
   onPress,
   icon: Icon,
   value,
   isDestructive,
   isLoading = false,
-}: SectionRowProps): ReactNode {
+}: GroupRowProps): ReactNode {
   const color = isDestructive ? colors.error : colors.text;
   return (
     <Touchable

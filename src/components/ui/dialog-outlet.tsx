@@ -51,7 +51,7 @@ function OpenDialog({ request }: { request: DialogRequest }): ReactNode {
 }
 
 /** Shows what `askChoice` and `askConfirmation` ask. */
-export function DialogHost(): ReactNode {
+export function DialogOutlet(): ReactNode {
   const request = useStore(dialogStore, (state) => state.request);
   return request && <OpenDialog request={request} />;
 }

@@ -53,7 +53,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
 }
 
 /** Toasts appear at the top, where neither the keyboard nor a sheet's buttons are. */
-export function ToastHost(): ReactNode {
+export function ToastOutlet(): ReactNode {
   const toast = useStore(toastStore, (state) => state.toast);
   const { top } = useSafeAreaInsets();
   return (

@@ -6,19 +6,19 @@ import { spacing } from '@/constants/theme';
 import { Chip } from './chip';
 import { Field, type FieldProps } from './field';
 
-interface ChipFieldProps<Value> extends FieldProps {
+interface ChoiceChipsProps<Value> extends FieldProps {
   options: { value: Value; label: string }[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
 }
 
 /** One choice out of a few. */
-export function ChipField<Value>({
+export function ChoiceChips<Value>({
   options,
   value,
   onChange,
   ...fieldProps
-}: ChipFieldProps<Value>): ReactNode {
+}: ChoiceChipsProps<Value>): ReactNode {
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={styles.chips}>

@@ -6,17 +6,17 @@ import { colors, COMPACT_FONT_SCALE, fonts, sizes, spacing } from '@/constants/t
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface UnderlineTabsProps<Value> {
+interface TabStripProps<Value> {
   tabs: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
-export function UnderlineTabs<Value extends string>({
+export function TabStrip<Value extends string>({
   tabs,
   value,
   onChange,
-}: UnderlineTabsProps<Value>): ReactNode {
+}: TabStripProps<Value>): ReactNode {
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map((tab) => {
