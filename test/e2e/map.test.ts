@@ -1,6 +1,7 @@
 import { getMapZoom, isPositionInView, locateMap, moveMap } from '../../dev/harness/map';
 import { createMember } from '../../dev/harness/members';
 import { createPlace, createUnusedPosition } from '../../dev/harness/places';
+
 import { setUpHarness } from './support/harness';
 
 const GRONINGEN = { lat: 53.22, lon: 6.57 };
@@ -51,4 +52,21 @@ it('shows visited places after a restart without a connection', async () => {
   await restart();
 
   await locateMap(page).getByLabel(place.title).waitFor();
+});
+
+it('opens the nearby list when it is dragged to the top of the screen', async () => {
+  const { page } = await harness.openDevice();
+  const headerButton = page.locator('[aria-expanded]').first();
+  // Hovering waits until the sheet has stopped moving.
+  await headerButton.hover();
+  const header = await headerButton.boundingBox();
+  // Beside the header's button, which a mouse would also click.
+  const x = 8;
+  await page.mouse.move(x, (header?.y ?? 0) + 20);
+
+  await page.mouse.down();
+  await page.mouse.move(x, 1, { steps: 30 });
+  await page.mouse.up();
+
+  await page.locator('[aria-expanded=true]').waitFor();
 });
