@@ -4,8 +4,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SignInReason } from '@/lib/auth/sign-in-prompt';
 import type { Camera } from '@/lib/geometry/viewport';
 
+const LIST_TABS = ['Saved', 'Contributions', 'Reports'] as const;
+
 export type TabParamList = {
-  Map: { placeId?: string; camera?: Camera } | undefined;
+  /** Closing the place returns to `sourceTab`, whose list it was opened from. */
+  Map: { placeId?: string; camera?: Camera; sourceTab?: (typeof LIST_TABS)[number] } | undefined;
   Saved: undefined;
   Contributions: undefined;
   Reports: undefined;
@@ -54,7 +57,8 @@ export function showMap(params: TabParamList['Map'] = {}): void {
 }
 
 export function openPlace(placeId: string): void {
-  showMap({ placeId });
+  const routeName = navigationRef.getCurrentRoute()?.name;
+  showMap({ placeId, sourceTab: LIST_TABS.find((name) => name === routeName) });
 }
 
 /** Does nothing unless the map shows this place's sheet. */

@@ -12,8 +12,15 @@ export function createLinking(platform: Platform): LinkingOptions<RootStackParam
     config: {
       initialRouteName: 'Tabs',
       screens: {
-        // A link's query string becomes parameters too, and must not pass for a camera.
-        Tabs: { screens: { Map: { path: 'p/:placeId?', parse: { camera: () => undefined } } } },
+        // A link's query string becomes parameters too, and must not set these two.
+        Tabs: {
+          screens: {
+            Map: {
+              path: 'p/:placeId?',
+              parse: { camera: () => undefined, sourceTab: () => undefined },
+            },
+          },
+        },
       },
     },
   };

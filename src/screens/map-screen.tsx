@@ -18,12 +18,16 @@ export function MapScreen({
   navigation,
   route,
 }: BottomTabScreenProps<TabParamList, 'Map'>): ReactNode {
-  const { placeId, camera } = route.params ?? {};
+  const { placeId, camera, sourceTab } = route.params ?? {};
   const selectPlace = useCallback(
-    (selectedId: string | undefined) => navigation.setParams({ placeId: selectedId }),
+    (selectedId: string | undefined) =>
+      navigation.setParams({ placeId: selectedId, sourceTab: undefined }),
     [navigation],
   );
-  const closePlace = useCallback(() => selectPlace(undefined), [selectPlace]);
+  const closePlace = useCallback(() => {
+    selectPlace(undefined);
+    if (sourceTab) navigation.navigate(sourceTab);
+  }, [navigation, selectPlace, sourceTab]);
   // Unlike focus, this stays true under a screen that covers the tabs.
   const isCurrentTab = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
   usePositionTracking();

@@ -153,6 +153,21 @@ describe('nearby list', () => {
     expect(await screen.findByText('Far away')).toBeOnTheScreen();
   });
 
+  it('returns to the same places after one of them is closed', async () => {
+    fakeApi.createPlace({ title: 'Tap near' });
+    fakeApi.createPlace({ title: 'Tap far', point: offsetPosition(DEFAULT_POSITION, 3000) });
+    await renderApp();
+    await screen.findByLabelText('You are here');
+    await moveMap(DEFAULT_POSITION, 12);
+    await pressButton(/2 places in view/);
+    await fireEventAsync.press(screen.getByText('Tap near'));
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Tap far')).toBeOnTheScreen();
+    expect(getLastCamera().zoom).toBe(12);
+  });
+
   it('recovers from a failed load', async () => {
     fakeApi.createPlace({ title: 'Kraan' });
     const removeFault = fakeApi.addFault('GET /places', { status: 500 });

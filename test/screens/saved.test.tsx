@@ -42,6 +42,16 @@ it("lists a guest's saved zone with its leash rule", async () => {
   expect(getList().getByText('Off-leash all year')).toBeOnTheScreen();
 });
 
+it('returns to the list when a saved place is closed', async () => {
+  const place = await savePlace();
+  await openSavedTab();
+  await fireEventAsync.press(getList().getByText(place.title));
+
+  await pressButton('Close');
+
+  expect(screen.getByTestId('saved-places')).toBeOnTheScreen();
+});
+
 it('drops a place whose bookmark is removed', async () => {
   const place = await savePlace();
   await openSavedTab();

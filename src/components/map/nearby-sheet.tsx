@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
@@ -12,7 +12,7 @@ import { PlaceCard } from '@/components/places/place-card';
 import { EmptyState, ErrorState, ListSkeleton } from '@/components/ui/list-states';
 import { SheetBackground } from '@/components/ui/sheet-background';
 import { sheetStyles } from '@/components/ui/sheet-styles';
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useNearbyPlaces, type NearbyPlaces } from '@/hooks/use-nearby-places';
 import { useUserPosition } from '@/hooks/use-user-position';
@@ -27,11 +27,14 @@ import { NearbyHeader } from './nearby-header';
 interface NearbySheetProps {
   viewport: Viewport;
   viewportPlaces: ViewportPlaces;
+  /** A hidden list stays mounted, and so keeps its scroll position. */
+  isHidden: boolean;
   /** The heights of the header alone, the half-open list and the full list. */
   snapPoints: number[];
   snapIndex: number;
   onSnapIndexChange: (snapIndex: number) => void;
   sheetTop: SharedValue<number>;
+  onPlacePress: (placeId: string) => void;
   onAddPress: () => void;
 }
 
@@ -61,6 +64,15 @@ function EmptyList(props: { nearby: NearbyPlaces; onAddPress: () => void }): Rea
   );
 }
 
+/** A screen reader stops at the library's own handle, and announces it in English. */
+function DragHandle(): ReactNode {
+  return (
+    <View style={sheetStyles.handleStyle}>
+      <View style={[sheetStyles.handleIndicatorStyle, styles.handleIndicator]} />
+    </View>
+  );
+}
+
 /** Reports the lowest and highest snap point: the sheet omits `onChange` if a drag ends on one. */
 function useAnimatedIndex(lastIndex: number, onReachEnd: (snapIndex: number) => void) {
   const animatedIndex = useSharedValue(-1);
@@ -74,14 +86,28 @@ function useAnimatedIndex(lastIndex: number, onReachEnd: (snapIndex: number) => 
   return animatedIndex;
 }
 
+/** True from the start of a drag, long before the sheet reports a new snap point. */
+function useIsRaised(animatedIndex: SharedValue<number>): boolean {
+  const [isRaised, setIsRaised] = useState(false);
+  useAnimatedReaction(
+    () => animatedIndex.get() > 0,
+    (isAboveRest, wasAboveRest) => {
+      if (isAboveRest !== wasAboveRest) scheduleOnRN(setIsRaised, isAboveRest);
+    },
+  );
+  return isRaised;
+}
+
 /** The pull-up list of places by distance. It offers all that the map's pins do. */
 export function NearbySheet({
   viewport,
   viewportPlaces,
+  isHidden,
   snapPoints,
   snapIndex,
   onSnapIndexChange,
   sheetTop,
+  onPlacePress,
   onAddPress,
 }: NearbySheetProps): ReactNode {
   const isListOpen = snapIndex > 0;
@@ -89,50 +115,68 @@ export function NearbySheet({
   const userPosition = useUserPosition();
   const lastIndex = snapPoints.length - 1;
   const animatedIndex = useAnimatedIndex(lastIndex, onSnapIndexChange);
+  // A collapsed list has no cards: each pan would render them and download their thumbnails.
+  const isListVisible = useIsRaised(animatedIndex) || isListOpen;
+
+  // With a changing `index` prop, the library writes to a shared value during each render.
+  const sheetRef = useRef<BottomSheet>(null);
+  useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
 
   const collapseList = useCallback(() => onSnapIndexChange(0), [onSnapIndexChange]);
-  useBackButton(isListOpen ? collapseList : undefined);
+  useBackButton(isListOpen && !isHidden ? collapseList : undefined);
 
   const renderCard = ({ item }: { item: PlaceSummary }) => (
     <PlaceCard
       place={item}
       distanceM={userPosition ? measureDistanceM(userPosition, item.centroid) : undefined}
+      onPress={onPlacePress}
     />
   );
 
   return (
-    <BottomSheet
-      {...sheetStyles}
-      accessible={false}
-      backgroundComponent={SheetBackground}
-      index={snapIndex}
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      animatedIndex={animatedIndex}
-      animatedPosition={sheetTop}
-      onChange={onSnapIndexChange}
-    >
-      <NearbyHeader
-        viewportPlaces={viewportPlaces}
-        isAroundUser={nearby.isAroundUser}
-        isListOpen={isListOpen}
-        onToggleList={() => onSnapIndexChange(isListOpen ? 0 : lastIndex)}
-      />
-      <BottomSheetFlatList
-        aria-hidden={!isListOpen}
-        data={nearby.places}
-        keyExtractor={({ id }: PlaceSummary) => id}
-        renderItem={renderCard}
-        initialNumToRender={6}
-        windowSize={isListOpen ? 5 : 1}
-        ListEmptyComponent={<EmptyList nearby={nearby} onAddPress={onAddPress} />}
-        contentContainerStyle={styles.list}
-      />
-    </BottomSheet>
+    <View aria-hidden={isHidden} style={[styles.container, isHidden && styles.hidden]}>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={SheetBackground}
+        backgroundStyle={sheetStyles.backgroundStyle}
+        handleComponent={DragHandle}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        animatedIndex={animatedIndex}
+        animatedPosition={sheetTop}
+        onChange={onSnapIndexChange}
+      >
+        <NearbyHeader
+          viewportPlaces={viewportPlaces}
+          isAroundUser={nearby.isAroundUser}
+          isListOpen={isListOpen}
+          onToggleList={() => onSnapIndexChange(isListOpen ? 0 : lastIndex)}
+        />
+        <BottomSheetFlatList
+          aria-hidden={!isListOpen}
+          data={isListVisible ? nearby.places : undefined}
+          keyExtractor={({ id }: PlaceSummary) => id}
+          renderItem={renderCard}
+          initialNumToRender={6}
+          windowSize={isListOpen ? 5 : 1}
+          ListEmptyComponent={
+            isListVisible ? <EmptyList nearby={nearby} onAddPress={onAddPress} /> : null
+          }
+          contentContainerStyle={styles.list}
+        />
+      </BottomSheet>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  // Unlike `display`, a transform leaves the layout that the sheet has measured.
+  hidden: { opacity: 0, transform: [{ translateY: '100%' }] },
+  handleIndicator: { alignSelf: 'center', borderRadius: radii.full },
   list: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

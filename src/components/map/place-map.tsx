@@ -24,6 +24,7 @@ import { MapControls } from './map-controls';
 import { MapToolbar } from './map-toolbar';
 import { NearbySheet } from './nearby-sheet';
 import { PlaceLayers } from './place-layers';
+import { useListSnapshot } from './use-list-snapshot';
 import { useMapLayout } from './use-map-layout';
 
 interface PlaceMapProps {
@@ -57,8 +58,24 @@ export function PlaceMap({
   const selectedPlace = useKnownPlace(selectedPlaceId);
 
   const moveCamera = useCallback((camera: Camera) => mapRef.current?.moveCamera(camera), []);
+  const { snapshot, setSnapshot, leaveList } = useListSnapshot({
+    selectedPlaceId,
+    moveCamera,
+    collapseList: () => setSnapIndex(0),
+  });
+
+  const handleCardPress = (placeId: string) => {
+    setSnapshot({ placeId, viewport, viewportPlaces });
+    onSelect(placeId);
+  };
+
+  const handleMapPress = () => {
+    leaveList();
+    onSelect(undefined);
+  };
 
   const handleCameraChange = (camera: Camera) => {
+    if (!selectedPlaceId) setSnapshot(undefined);
     setViewport(getViewport(camera, size, frame.bottomInset));
     saveLastCamera(camera);
   };
@@ -93,9 +110,10 @@ export function PlaceMap({
   });
   useEffect(() => showSelectedPlace(), [selectedPlace?.id, selectedPlace?.centroid.lat]);
 
-  const showRequestedCamera = useEffectEvent((camera: Camera) =>
-    moveCamera(centerInFrame(camera, frame)),
-  );
+  const showRequestedCamera = useEffectEvent((camera: Camera) => {
+    leaveList();
+    moveCamera(centerInFrame(camera, frame));
+  });
   useEffect(() => requestedCamera && showRequestedCamera(requestedCamera), [requestedCamera]);
 
   return (
@@ -106,7 +124,7 @@ export function PlaceMap({
         bottomInset={frame.bottomInset}
         initialCamera={initialViewport}
         onCameraChange={handleCameraChange}
-        onPress={() => onSelect(undefined)}
+        onPress={handleMapPress}
       >
         <PlaceLayers
           viewportPlaces={viewportPlaces}
@@ -122,24 +140,24 @@ export function PlaceMap({
       {selectedPlaceId ? (
         <MapAttribution style={[styles.attribution, { bottom: frame.bottomInset }]} />
       ) : (
-        <>
-          <MapControls
-            sheetTop={sheetTop}
-            minSheetTop={size.height - snapPoints[1]}
-            onLocate={showUser}
-            onAddPress={onAddPress}
-          />
-          <NearbySheet
-            viewport={viewport}
-            viewportPlaces={viewportPlaces}
-            snapPoints={snapPoints}
-            snapIndex={snapIndex}
-            onSnapIndexChange={setSnapIndex}
-            sheetTop={sheetTop}
-            onAddPress={onAddPress}
-          />
-        </>
+        <MapControls
+          sheetTop={sheetTop}
+          minSheetTop={size.height - snapPoints[1]}
+          onLocate={showUser}
+          onAddPress={onAddPress}
+        />
       )}
+      <NearbySheet
+        viewport={snapshot?.viewport ?? viewport}
+        viewportPlaces={snapshot?.viewportPlaces ?? viewportPlaces}
+        isHidden={selectedPlaceId !== undefined}
+        snapPoints={snapPoints}
+        snapIndex={snapIndex}
+        onSnapIndexChange={setSnapIndex}
+        sheetTop={sheetTop}
+        onPlacePress={handleCardPress}
+        onAddPress={onAddPress}
+      />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlaceSheetPeekHeight } from '@/components/places/place-sheet';
 import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheet-styles';
 import { sizes } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { Size } from '@/lib/geometry/viewport';
 import type { MapFrame } from '@/lib/map/framing';
 
@@ -11,6 +12,7 @@ import { TOOLBAR_HEIGHT } from './map-toolbar';
 import { NEARBY_HEADER_HEIGHT } from './nearby-header';
 
 const COLLAPSED_HEIGHT = SHEET_HANDLE_HEIGHT + NEARBY_HEADER_HEIGHT;
+const OFFLINE_BANNER_HEIGHT = 40;
 const HALF_OPEN_FRACTION = 0.36;
 
 interface MapLayout {
@@ -32,7 +34,13 @@ export function useMapLayout(size: Size, hasSelection: boolean): MapLayout {
 
   // The place sheet also covers the tab bar, which lies below the map.
   const placeSheetInset = usePlaceSheetPeekHeight() - sizes.tabBar - insets.bottom;
-  const listInset = snapIndex === 0 ? snapPoints[0] : snapPoints[1];
-  const frame = { size, topInset, bottomInset: hasSelection ? placeSheetInset : listInset };
+  // The full list covers the map, which therefore need not make room for it.
+  const listInset = snapIndex === 1 ? snapPoints[1] : snapPoints[0];
+  const bannerInset = useIsOnline() ? 0 : OFFLINE_BANNER_HEIGHT;
+  const frame = {
+    size,
+    topInset: topInset + bannerInset,
+    bottomInset: hasSelection ? placeSheetInset : listInset,
+  };
   return { frame, snapPoints, snapIndex, setSnapIndex };
 }

@@ -17,6 +17,7 @@ interface PlaceCardProps {
   distanceM?: number;
   /** Replaces the fact that follows the kind of place. */
   note?: string;
+  onPress?: (placeId: string) => void;
 }
 
 /** A place in a list. Pressing it opens the place on the map. */
@@ -24,6 +25,7 @@ export const PlaceCard = memo(function PlaceCard({
   place,
   distanceM,
   note,
+  onPress = openPlace,
 }: PlaceCardProps): ReactNode {
   // Subscribes to language changes, which the describe and format functions follow.
   useTranslation();
@@ -35,7 +37,7 @@ export const PlaceCard = memo(function PlaceCard({
       subtitle={joinFacts(describePlaceKind(place), note ?? describeDogsInside(place))}
       detail={<LeashLine place={place} />}
       trailingText={distanceM === undefined ? undefined : formatDistance(distanceM)}
-      onPress={() => openPlace(place.id)}
+      onPress={() => onPress(place.id)}
     >
       <StatusBadge status={place.status} />
       {place.ratingCount > 0 && <RatingSummary place={place} />}

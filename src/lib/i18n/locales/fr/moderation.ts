@@ -10,7 +10,7 @@ export const moderation: typeof en.moderation = {
   },
   photoOf: 'Photo de {{title}}',
   targetType: { place: 'Lieu', photo: 'Photo' },
-  addedBy: 'de {{name}}',
+  addedBy: 'par {{name}}',
   report: {
     title: { place: 'Signaler ce lieu', photo: 'Signaler cette photo' },
     reason: 'Quel est le problème ?',
