@@ -19,8 +19,8 @@ TOLERANCE_DEGREES = 0.004
 def main() -> None:
     coverage = shapely.union_all(list(load_country_areas().values()))
     # Enclaves are left to the server.
-    outline = coverage.buffer(MARGIN_DEGREES).simplify(TOLERANCE_DEGREES).exterior
-    vertices = [[round(lon, 3), round(lat, 3)] for lon, lat in outline.coords]
+    outline = shapely.get_exterior_ring(coverage.buffer(MARGIN_DEGREES).simplify(TOLERANCE_DEGREES))
+    vertices = [[round(lon, 3), round(lat, 3)] for lon, lat in shapely.get_coordinates(outline)]
     if not shapely.Polygon(vertices).contains(coverage):
         raise ValueError(f"MARGIN_DEGREES={MARGIN_DEGREES} leaves out part of the coverage area.")
     OUTPUT_PATH.write_text(json.dumps(vertices, separators=(",", ":")) + "\n")
