@@ -4,6 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { PlaceMarker } from '@/components/map/place-marker';
 import { queryClient } from '@/lib/api/query-client';
 import { endSession, getProfile, profileStore } from '@/lib/auth/session';
+import { toggleFilterFlag } from '@/lib/places/filters';
 import { removeCachedPlaces } from '@/lib/places/place-cache';
 import { getPlaceKey } from '@/lib/places/queries';
 import { ratePlace } from '@/lib/places/writes';
@@ -111,6 +112,17 @@ describe('refresh', () => {
     );
   });
 
+  it('keeps the cached places that a filter left out of a response', async () => {
+    await renderMapWithPlace();
+    await act(async () => toggleFilterFlag('verified'));
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await setOnline(false);
+
+    await act(async () => toggleFilterFlag('verified'));
+
+    expect(queryMarker('Kraan')).toBeOnTheScreen();
+  });
+
   it('loads evicted places again on a return to their viewport', async () => {
     fakeApi.createPlace({ title: 'Far away', point: UTRECHT });
     await renderMapWithPlace();
@@ -181,6 +193,18 @@ describe('accounts', () => {
     await act(endSession);
 
     expect(queryMarker('Kraan')).toBeNull();
+  });
+
+  it('shows the next user no rating of the previous one', async () => {
+    const place = fakeApi.createPlace();
+    await renderPlace(place, { user: fakeApi.createUser() });
+    await act(() => ratePlace(place.id, 4));
+    await screen.findByRole('radio', { name: '4 stars', checked: true });
+    await setOnline(false);
+
+    await act(endSession);
+
+    await waitFor(() => expect(screen.getByRole('radio', { name: '4 stars' })).not.toBeChecked());
   });
 
   it('shows a guest no rating whose response arrives after the sign-out', async () => {

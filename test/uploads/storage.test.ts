@@ -66,6 +66,16 @@ it('uploads a queued photo after a restart with a new document path', async () =
   expect(fakeApi.store.photos.size).toBe(1);
 });
 
+it('stores the draft again when the server rejects its place', async () => {
+  const submission = buildSubmission();
+  storeDraft(member.id, toDraft(submission));
+  fakeApi.addFault('POST /places', { status: 500 });
+
+  await expect(submitPlace(member.id, submission)).rejects.toThrow('500');
+
+  expect(getStoredDraft(member.id)).toEqual(toDraft(submission));
+});
+
 describe('a failed write', () => {
   it('rejects, sends nothing and keeps the draft', async () => {
     const submission = buildSubmission();
