@@ -5,7 +5,7 @@ import { ratePlace } from '@/lib/places/writes';
 import { showWriteError } from '@/lib/toast';
 
 interface Rating {
-  /** The last choice, until the server has answered it. */
+  /** The last choice, until the server has responded. */
   pendingStars: number | undefined;
   rate: (stars: number) => void;
 }

@@ -14,7 +14,7 @@ import { startSavedPlaceSync } from './places/saved-places';
 import { hydratePersistedStores } from './storage';
 import { startUploadQueue } from './uploads/start';
 
-/** Most answers depend on who asks, so none is kept for the next account. */
+/** Most responses depend on the account, so none is kept for the next one. */
 function discardAccountData(): void {
   removeCachedPlaces(({ status }) => status === 'hidden');
   void queryClient.resetQueries({ predicate: ({ meta }) => !meta?.isPublic });

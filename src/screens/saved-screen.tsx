@@ -19,7 +19,7 @@ import { showMap } from '@/lib/navigation';
 import { createPlaceQuery } from '@/lib/places/queries';
 import { savedPlacesStore } from '@/lib/places/saved-places';
 
-/** Fetches its place while in view; the answer reaches `place` through the saved places' sync. */
+/** Fetches its place while in view; the response reaches `place` through the saved places' sync. */
 function SavedPlaceCard({ place }: { place: PlaceSummary }): ReactNode {
   const position = useUserPosition();
   useQuery({ ...createPlaceQuery(place.id), enabled: useIsFocused() });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ErrorCode } from './types';
 
-/** The server answered with an error. */
+/** The server responded with an error. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -13,7 +13,7 @@ export class ApiError extends Error {
   }
 }
 
-/** No complete answer arrived, so the server may or may not have acted on the request. */
+/** No complete response arrived, so the server may or may not have acted on the request. */
 export class NetworkError extends Error {
   constructor(cause?: unknown) {
     super('The request failed or timed out.', { cause });

@@ -37,7 +37,7 @@ export function getProfile(): Profile | null {
   return profileStore.getState().profile;
 }
 
-/** Ignores a late answer about a member who has signed out since. */
+/** Ignores a late response about a member who has signed out since. */
 export function updateProfile(profile: Profile): void {
   if (getProfile()?.id === profile.id) profileStore.setState({ profile });
 }

@@ -1,6 +1,6 @@
 /**
  * Europe/Amsterdam, which Belgium shares, by the EU's summer time rule. Arithmetic gives the same
- * answer on every device, whereas Hermes delegates Intl time zones to the operating system, slowly.
+ * result on every device, whereas Hermes delegates Intl time zones to the operating system, slowly.
  */
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
 

@@ -24,7 +24,7 @@ export function getCachedPlaces(): PlaceSummary[] {
 
 /**
  * Stores `places`, and removes each other cached place for which `isRemoved` is true: the server's
- * answer would have held it if it still existed.
+ * response would have held it if it still existed.
  */
 export function cachePlaces(
   places: PlaceSummary[],

@@ -59,7 +59,7 @@ function copyFromPlaceCache({ places }: PlaceList): void {
   );
 }
 
-/** A place also leaves the cache when it moves or is evicted, so only its own route can tell. */
+/** A place also leaves the cache when it moves or is evicted, so only a 404 removes its bookmark. */
 function refetchUncachedPlaces(cache: PlaceList, previousCache: PlaceList): void {
   const cachedIds = new Set(cache.places.map(({ id }) => id));
   const previousIds = new Set(previousCache.places.map(({ id }) => id));
@@ -77,7 +77,7 @@ function removeMissingPlace(event: QueryCacheNotifyEvent): void {
   );
 }
 
-/** Applies every answer of the server to the saved places, until the result is called. */
+/** Applies every response of the server to the saved places, until the result is called. */
 export function startSavedPlaceSync(): Unsubscribe {
   const stopWatchingCache = placeCacheStore.subscribe((cache, previousCache) => {
     copyFromPlaceCache(cache);

@@ -1,4 +1,4 @@
-/** Requests that change an existing place. Each updates the caches with the server's answer. */
+/** Requests that change an existing place. Each updates the caches with the response. */
 import { callApi } from '@/lib/api/client';
 import { hasErrorCode } from '@/lib/api/errors';
 import type { Photo, PlaceDetail } from '@/lib/api/types';
@@ -41,7 +41,7 @@ export function ratePlace(placeId: string, stars: number): Promise<PlaceDetail> 
   );
 }
 
-/** A retry after a lost answer finds its target deleted already, which is the intended result. */
+/** A retry after a lost response finds its target deleted already, which is the intended result. */
 function ignoreNotFound(error: unknown): void {
   if (!hasErrorCode(error, 'not_found')) throw error;
 }

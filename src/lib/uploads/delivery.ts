@@ -73,7 +73,7 @@ async function sendPhoto(upload: PhotoUpload): Promise<Photo> {
   return photo;
 }
 
-/** Removes the entry once the server's answer is in the caches. After an error, it is still queued. */
+/** Removes the entry once the response is in the caches. After an error, it is still queued. */
 export async function deliverUpload(upload: Upload): Promise<void> {
   if (upload.kind === 'place') applyNewPlace(await sendPlace(upload));
   else applyNewPhoto(await sendPhoto(upload));

@@ -44,7 +44,7 @@ function listChoices(upload: Upload): DialogChoice<Action>[] {
   if (upload.refusal && upload.kind === 'place') {
     choices.push({ value: editEntry, label: i18n.t('common.edit') });
   }
-  // These two have the same answer every time.
+  // A retry cannot change the response for these two codes.
   if (upload.refusal && !['unsupported_image', 'not_found'].includes(upload.refusal.code)) {
     choices.push({ value: retryEntry, label: i18n.t('common.retry'), variant: 'secondary' });
   }

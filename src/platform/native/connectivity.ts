@@ -6,7 +6,7 @@ export function watchConnectivity(
   apiUrl: string,
   listener: (isOnline: boolean) => void,
 ): Unsubscribe {
-  // By default NetInfo probes a Google address. Any answer from the API means there is a network.
+  // By default NetInfo probes a Google address. Any response from the API means there is a network.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async () => true,
