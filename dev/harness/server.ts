@@ -14,6 +14,8 @@ import {
 export interface ServerOptions {
   /** Whether the database holds the demo places. It always holds the test logins. */
   hasDemoPlaces?: boolean;
+  /** The arguments of a Python command that adds data before the server starts. */
+  seedArguments?: string[];
 }
 
 /** Plain data, so that Jest's global set-up can pass it to the test files. */
@@ -34,7 +36,8 @@ async function waitUntilServing(child: ChildProcess, url: string): Promise<void>
   });
 }
 
-export async function startServer({ hasDemoPlaces }: ServerOptions = {}): Promise<Server> {
+export async function startServer(options: ServerOptions = {}): Promise<Server> {
+  const { hasDemoPlaces, seedArguments = [] } = options;
   const python = findPython();
   const [apiPort, smtpPort, inboxPort] = await Promise.all([
     findFreePort(),
@@ -50,6 +53,7 @@ export async function startServer({ hasDemoPlaces }: ServerOptions = {}): Promis
       '-m',
       'dev.server.temporary_server',
       ...(hasDemoPlaces ? ['--demo-places'] : []),
+      ...seedArguments.map((argument) => `--seed-argument=${argument}`),
       '--workers=2',
       ...buildGunicornArguments(LOOPBACK_ADDRESS, apiPort),
     ],

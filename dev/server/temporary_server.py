@@ -87,7 +87,7 @@ def update_template(connection: psycopg.Connection, template: Template) -> None:
 
 
 @contextmanager
-def copy_template(template: Template) -> Iterator[dict[str, str]]:
+def copy_template(template: Template, seed_arguments: tuple[str, ...]) -> Iterator[dict[str, str]]:
     """Yield the environment of a server that owns a copy of the template's data and media."""
     database_name = f"kwispel_test_{uuid4().hex[:12]}"
     with tempfile.TemporaryDirectory(prefix="kwispel-media-") as media_directory:
@@ -98,10 +98,10 @@ def copy_template(template: Template) -> Iterator[dict[str, str]]:
             shutil.copytree(template.directory / "media", media_directory, dirs_exist_ok=True)
             create_database(connection, database_name, template.database_name)
         try:
-            yield {
-                **build_environment(database_name, Path(media_directory)),
-                "TILE_CACHE_DIRECTORY": str(template.directory / "tiles"),
-            }
+            environment = build_environment(database_name, Path(media_directory))
+            if seed_arguments:
+                subprocess.run([sys.executable, *seed_arguments], env=environment, check=True)
+            yield {**environment, "TILE_CACHE_DIRECTORY": str(template.directory / "tiles")}
         finally:
             with connect_to_server() as connection:
                 drop_database(connection, database_name)
@@ -109,13 +109,16 @@ def copy_template(template: Template) -> Iterator[dict[str, str]]:
 
 @click.command(context_settings={"ignore_unknown_options": True})
 @click.option("--demo-places", "has_demo_places", is_flag=True)
+@click.option("--seed-argument", "seed_arguments", multiple=True)
 @click.argument("gunicorn_arguments", nargs=-1)
-def run_temporary_server(has_demo_places: bool, gunicorn_arguments: tuple[str, ...]) -> None:
+def run_temporary_server(
+    has_demo_places: bool, seed_arguments: tuple[str, ...], gunicorn_arguments: tuple[str, ...]
+) -> None:
     # The default action would skip the clean-up.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     command = [sys.executable, "-m", "gunicorn", *gunicorn_arguments]
     with (
-        copy_template(Template(has_demo_places)) as environment,
+        copy_template(Template(has_demo_places), seed_arguments) as environment,
         subprocess.Popen(command, env=environment, stdin=subprocess.DEVNULL) as gunicorn,
     ):
         # A failed start must end this process too, so that the caller stops waiting for it.
