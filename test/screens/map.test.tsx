@@ -144,6 +144,15 @@ describe('nearby list', () => {
     expect(titles).toEqual(['Tap near', 'Tap far']);
   });
 
+  it('renders no card while it is collapsed', async () => {
+    fakeApi.createPlace({ title: 'Kraan' });
+
+    await renderApp();
+
+    await findMarker('Kraan');
+    expect(screen.queryByText('Kraan', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('lists the nearest places when none is in view', async () => {
     fakeApi.createPlace({ title: 'Far away', point: UTRECHT });
     await renderApp();

@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ErrorState } from '@/components/ui/list-states';
@@ -14,7 +14,12 @@ import { SearchSkeleton } from './search-row';
 // More would push the towns and addresses behind the keyboard.
 const COLLAPSED_PLACE_COUNT = 3;
 
-function ResultSections({ query, places, locations }: Results): ReactNode {
+/** Memoised, since the previous results stay in view while the user types. */
+const ResultSections = memo(function ResultSections({
+  query,
+  places,
+  locations,
+}: Results): ReactNode {
   const { t } = useTranslation();
   const [expandedQuery, setExpandedQuery] = useState<string>();
   const isCollapsed =
@@ -32,7 +37,7 @@ function ResultSections({ query, places, locations }: Results): ReactNode {
       <ResultSection title={t('search.locations')} results={locations} query={query} />
     </>
   );
-}
+});
 
 function NoResults({ isOnline }: { isOnline: boolean }): ReactNode {
   const { t } = useTranslation();

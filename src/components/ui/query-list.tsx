@@ -63,6 +63,7 @@ export function QueryList<Item>({
       data={query.data}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
+      windowSize={5}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={renderPlaceholder()}
       refreshControl={

@@ -1,9 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState } from '@tanstack/react-query';
+import type {
+  DehydratedState,
+  DehydrateOptions,
+  QueryCacheNotifyEvent,
+} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import type { z } from 'zod';
@@ -50,6 +54,16 @@ function deserializeClient(text: string): PersistedClient {
   return replaceQueries(client, validQueries);
 }
 
+const dehydrateOptions: DehydrateOptions = {
+  shouldDehydrateMutation: () => false,
+  shouldDehydrateQuery: ({ queryKey, state }) =>
+    SCHEMA_BY_QUERY_NAME.has(queryKey[0]) && Boolean(state.data),
+};
+
+function changesStoredQuery({ type, query }: QueryCacheNotifyEvent): boolean {
+  return (type === 'updated' || type === 'removed') && SCHEMA_BY_QUERY_NAME.has(query.queryKey[0]);
+}
+
 /** Restores the stored queries, and keeps storing them until the result is called. */
 export async function startQueryPersistence(): Promise<Unsubscribe> {
   const persister = createAsyncStoragePersister({
@@ -68,12 +82,10 @@ export async function startQueryPersistence(): Promise<Unsubscribe> {
     // It rejects after removing a damaged cache, and the app starts without one.
     .catch(() => undefined);
 
-  return persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateMutation: () => false,
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        SCHEMA_BY_QUERY_NAME.has(queryKey[0]) && Boolean(state.data),
-    },
+  // persistQueryClientSubscribe would serialise the stored queries again after each pan or search.
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (!changesStoredQuery(event)) return;
+    // These queries are only a cache, so a failed write is left to the next change.
+    persistQueryClientSave({ ...options, dehydrateOptions }).catch(() => undefined);
   });
 }
