@@ -49,17 +49,20 @@ export function App({ platform }: { platform: Platform }): ReactNode {
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={paperTheme}>
             <StatusBar style="dark" />
-            <ErrorBoundary renderFallback={(retry) => <ErrorState error={null} onRetry={retry} />}>
-              <NavigationContainer
-                ref={navigationRef}
-                theme={navigationTheme}
-                linking={linking}
-                documentTitle={{ enabled: false }}
+            <DialogOutlet>
+              <ErrorBoundary
+                renderFallback={(retry) => <ErrorState error={null} onRetry={retry} />}
               >
-                <RootNavigator />
-              </NavigationContainer>
-            </ErrorBoundary>
-            <DialogOutlet />
+                <NavigationContainer
+                  ref={navigationRef}
+                  theme={navigationTheme}
+                  linking={linking}
+                  documentTitle={{ enabled: false }}
+                >
+                  <RootNavigator />
+                </NavigationContainer>
+              </ErrorBoundary>
+            </DialogOutlet>
             <ToastOutlet />
           </PaperProvider>
         </QueryClientProvider>

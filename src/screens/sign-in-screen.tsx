@@ -1,6 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { RootScreenProps } from '@/lib/navigation';
+import { dismissToast } from '@/lib/toast';
 
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +25,11 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   const message = t(
     reason === 'expired' ? 'account.signIn.expiredMessage' : 'account.signIn.message',
   );
+
+  // The upload queue's toast about an expired session would repeat this screen.
+  useEffect(() => {
+    if (reason === 'expired') dismissToast();
+  }, [reason]);
 
   return (
     <Screen>

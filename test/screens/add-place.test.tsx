@@ -270,6 +270,17 @@ describe('the form', () => {
     expect(getOwnUploads()).toEqual([]);
   });
 
+  it('asks only once to sign in again', async () => {
+    await renderApp({ user });
+    await fillPointForm('Shop', 'De Kluif');
+    fakeApi.addFault('POST /places', { status: 401 });
+
+    await submitForm();
+
+    await screen.findByText('Please sign in again');
+    expect(screen.queryByText('Sign in again to send what you saved.')).toBeNull();
+  });
+
   it('steps back on Android’s back button', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderApp({ user });

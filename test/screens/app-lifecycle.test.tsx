@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/lib/navigation';
 
@@ -25,6 +25,17 @@ it('opens the place of the link that starts it', async () => {
   await renderApp({ initialUrl: `kwispel://p/${place.id}` });
 
   expect(getOpenPlaceId()).toBe(place.id);
+});
+
+it('closes the screen on top for a link to a place', async () => {
+  const place = fakeApi.createPlace({ title: 'Kraan' });
+  await renderApp();
+  await fireEventAsync.press(await screen.findByText('Search a place or address'));
+
+  await openUrl(`kwispel://p/${place.id}`);
+
+  expect(await screen.findByRole('heading', { name: 'Kraan' })).toBeOnTheScreen();
+  expect(screen.getAllByTestId('map', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 it('opens the place of a link that arrives while it runs', async () => {

@@ -90,6 +90,25 @@ export const scenes: Scenes = {
     await capture('leave');
   },
 
+  async 'zone-limits'({ server, openDevice, capture }) {
+    const device = await openDevice({ member: await createMember(server), position: MEADOW });
+    await startAdding(device, 'offleash_zone');
+    await moveMap(device.page, MEADOW, 19);
+    await tapVertices(device, buildSquare(MEADOW, 9));
+    await capture('too-small');
+    await pressButton(device, 'contribute.zone.clear');
+    await moveMap(device.page, MEADOW, 12);
+    await tapVertices(device, buildSquare(MEADOW, 3000));
+    await capture('too-large');
+  },
+
+  async saving({ server, openDevice }) {
+    const device = await openDevice({ member: await createMember(server), position: STREET });
+    await fillPointForm(device, 'wash_area', 'Spoelplek');
+    await device.page.route('**/places', () => undefined);
+    await pressButton(device, 'contribute.form.submit');
+  },
+
   async duplicate({ server, openDevice, capture }) {
     const place = await createPlace(await createMember(server));
     const device = await openDevice({

@@ -4,6 +4,7 @@ import type { Device } from '../../harness/device';
 import { createMember, getData, signInAs } from '../../harness/members';
 import { fillPointForm, openContributions, pickPhotoFiles } from '../../harness/place-editor';
 import {
+  addPhoto,
   createPlace,
   createUnusedPosition,
   offsetPosition,
@@ -28,6 +29,22 @@ function refuseRequest(route: Route, status: number, code: string, details = {})
 }
 
 export const scenes: Scenes = {
+  async 'hidden-photo'({ server, openDevice, capture }) {
+    const member = await createMember(server);
+    const moderator = await signInAs(server, 'moderator');
+    const photo = await addPhoto(member, await createPlace(member));
+    const body = { targetType: 'photo', targetId: photo.id, reason: 'wrong' } as const;
+    const report = await getData(moderator.api.POST('/reports', { body }));
+    const params = { path: { report_id: report.id } };
+    await getData(moderator.api.POST('/reports/{report_id}/hide', { params }));
+    const device = await openDevice({ member });
+    await openContributions(device);
+    await openPhotosTab(device);
+    await capture('grid');
+    await device.restart(`/p/${photo.placeId}`);
+    await capture('sheet');
+  },
+
   async list({ server, openDevice, capture }) {
     const device = await openDevice({ member: await signInAs(server, 'member') });
     await openContributions(device);

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { colors, radii, spacing } from '@/constants/theme';
@@ -18,8 +18,14 @@ function OpenDialog({ request }: { request: DialogRequest }): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Dialog visible onDismiss={cancelDialog} style={styles.dialog}>
-      <ScrollView role="dialog" aria-label={title} style={styles.scroll}>
+    // Paper's Dialog is this Modal, but cannot translate the backdrop's label.
+    <Modal
+      visible
+      onDismiss={cancelDialog}
+      overlayAccessibilityLabel={t('common.dismissDialog')}
+      contentContainerStyle={styles.dialog}
+    >
+      <ScrollView role="dialog" aria-label={title}>
         <View style={styles.content}>
           <Text role="heading" variant="header">
             {title}
@@ -46,24 +52,31 @@ function OpenDialog({ request }: { request: DialogRequest }): ReactNode {
           </View>
         </View>
       </ScrollView>
-    </Dialog>
+    </Modal>
   );
 }
 
-/** Shows what `askChoice` and `askConfirmation` ask. */
-export function DialogOutlet(): ReactNode {
+/** Shows what `askChoice` and `askConfirmation` ask. Screen readers then skip `children`. */
+export function DialogOutlet({ children }: { children: ReactNode }): ReactNode {
   const request = useStore(dialogStore, (state) => state.request);
-  return request && <OpenDialog request={request} />;
+  return (
+    <>
+      <View aria-hidden={Boolean(request)} collapsable={false} style={styles.screens}>
+        {children}
+      </View>
+      {request && <OpenDialog request={request} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
+  screens: { flex: 1 },
   dialog: {
     maxHeight: '90%',
     marginHorizontal: spacing.xl,
     borderRadius: radii.section,
     backgroundColor: colors.surface,
   },
-  scroll: { marginTop: 0 },
   content: { gap: spacing.sm, padding: 20, paddingBottom: spacing.md },
   notes: {
     gap: spacing.sm,

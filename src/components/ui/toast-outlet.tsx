@@ -1,13 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
+import { navigationRef } from '@/lib/navigation';
 import { dismissToast, toastStore, type Toast } from '@/lib/toast';
 
 import { Text } from './text';
@@ -52,12 +53,23 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
   );
 }
 
+function watchNavigation(listener: () => void): () => void {
+  return navigationRef.addListener('state', listener);
+}
+
+/** Each screen that covers the tabs has a Back or Close button, which a toast must leave free. */
+function getHeaderHeight(): number {
+  const isCoveringTabs = navigationRef.isReady() && navigationRef.getRootState()?.index !== 0;
+  return isCoveringTabs ? sizes.header : 0;
+}
+
 /** Toasts appear at the top, where neither the keyboard nor a sheet's buttons are. */
 export function ToastOutlet(): ReactNode {
   const toast = useStore(toastStore, (state) => state.toast);
   const { top } = useSafeAreaInsets();
+  const headerHeight = useSyncExternalStore(watchNavigation, getHeaderHeight);
   return (
-    <View style={[styles.host, { top: top + spacing.sm }]}>
+    <View style={[styles.host, { top: top + headerHeight + spacing.sm }]}>
       {toast && <ToastCard toast={toast} />}
     </View>
   );

@@ -3,6 +3,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
+  dismissDialog: 'Dismiss dialog',
   done: 'Done',
   edit: 'Edit',
   save: 'Save',

@@ -5,6 +5,7 @@ export const common: typeof en.common = {
   cancel: 'Annuler',
   close: 'Fermer',
   delete: 'Supprimer',
+  dismissDialog: 'Fermer la fenêtre',
   done: 'Terminé',
   edit: 'Modifier',
   save: 'Enregistrer',

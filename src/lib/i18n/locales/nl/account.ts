@@ -17,8 +17,8 @@ export const account: typeof en.account = {
     message: 'Baasjes maken deze kaart samen.\nHet is gratis, en rondkijken kan zonder account.',
     expiredMessage: 'Je bent uitgelogd. Wat je had ingevuld staat er nog.',
     offlineMessage: 'Je bent offline. Voor inloggen heb je verbinding nodig.',
-    withEmail: 'Doorgaan met e-mail',
-    withGoogle: 'Doorgaan met Google',
+    withEmail: 'Ga door met e-mail',
+    withGoogle: 'Ga door met Google',
     inProgress: 'Bezig met inloggen',
     providerFailed: 'Dat is niet gelukt. Probeer het opnieuw, of ga door met e-mail.',
     legalNotice:

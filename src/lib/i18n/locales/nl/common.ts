@@ -5,6 +5,7 @@ export const common: typeof en.common = {
   cancel: 'Annuleren',
   close: 'Sluiten',
   delete: 'Verwijderen',
+  dismissDialog: 'Venster sluiten',
   done: 'Klaar',
   edit: 'Bewerken',
   save: 'Opslaan',

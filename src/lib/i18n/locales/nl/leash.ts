@@ -3,7 +3,7 @@ import type { en } from '../en';
 export const leash: typeof en.leash = {
   rule: { off_leash: 'Loslopen', leashed: 'Aan de lijn', prohibited: 'Geen honden' },
   ruleInSentence: { off_leash: 'loslopen', leashed: 'aan de lijn', prohibited: 'geen honden' },
-  now: { off_leash: 'Nu loslopen', leashed: 'Nu aan de lijn', prohibited: 'Nu geen honden' },
+  now: { off_leash: 'Mag nu los', leashed: 'Nu aan de lijn', prohibited: 'Nu geen honden' },
   until: {
     today: 'tot {{time}}',
     midnight: 'tot middernacht',

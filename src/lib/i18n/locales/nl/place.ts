@@ -43,7 +43,7 @@ export const place: typeof en.place = {
     nowVerified: 'Gelukt! Dankzij jou is deze plek bevestigd.',
   },
   rating: {
-    own: 'Jouw beoordeling',
+    own: 'Jouw score',
     stars_one: '{{count}} ster',
     stars_other: '{{count}} sterren',
     offline: 'Om te beoordelen heb je verbinding nodig.',
