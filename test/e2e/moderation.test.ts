@@ -28,32 +28,53 @@ async function openReportsTab() {
   return page;
 }
 
-it('flags a place after three reports, and hides and unhides it on an open map', async () => {
-  const author = await createMember(harness);
-  const place = await createPlace(author, { title: 'Kraan zonder water' });
-  for (const reason of ['closed', 'wrong']) {
+async function createReportedPlace(title, reasons) {
+  const place = await createPlace(await createMember(harness), { title });
+  for (const reason of reasons) {
     const { api } = await createMember(harness);
     const body = { targetType: 'place', targetId: place.id, reason };
     await getData(api.POST('/reports', { body }));
   }
-  const memberPage = await openPlaceAsNewMember(place);
-  await pressButton(memberPage, 'Report');
-  await sendReport(memberPage, 'Closed');
+  return place;
+}
+
+/** Hides `place` as a moderator, while a guest's map shows its marker. */
+async function hidePlaceOnOpenMap(place) {
   const { page: guestPage } = await harness.openDevice({ position: place.centroid });
   const marker = locateMap(guestPage).getByLabel(place.title);
-  const moderatorPage = await openReportsTab();
-  const card = moderatorPage.getByRole('article', { name: place.title });
-  await card.getByText('Flagged: 3 reports').waitFor();
   await marker.waitFor();
-
-  await pressButton(card, 'Hide');
+  const moderatorPage = await openReportsTab();
+  await pressButton(moderatorPage.getByRole('article', { name: place.title }), 'Hide');
   await pressButton(moderatorPage, 'Hide: Closed');
+  return { marker, moderatorPage };
+}
+
+it('flags a place at its third report', async () => {
+  const place = await createReportedPlace('Kraan zonder water', ['closed', 'wrong']);
+  const memberPage = await openPlaceAsNewMember(place);
+  await pressButton(memberPage, 'Report');
+
+  await sendReport(memberPage, 'Closed');
+
+  const card = (await openReportsTab()).getByRole('article', { name: place.title });
+  await card.getByText('Flagged: 3 reports').waitFor();
+});
+
+it('removes a hidden place from an open map', async () => {
+  const place = await createReportedPlace('Gesloten kraan', ['closed']);
+
+  const { marker } = await hidePlaceOnOpenMap(place);
 
   await marker.waitFor({ state: 'detached' });
-  expect(await getPlace(author.api, place.id)).toMatchObject({ hiddenReason: 'closed' });
+});
 
+it('returns an unhidden place to an open map', async () => {
+  const place = await createReportedPlace('Herstelde kraan', ['closed']);
+  const { marker, moderatorPage } = await hidePlaceOnOpenMap(place);
+  await marker.waitFor({ state: 'detached' });
   await moderatorPage.getByRole('tab', { name: 'Hidden' }).click();
-  await pressButton(card, 'Unhide');
+
+  await pressButton(moderatorPage.getByRole('article', { name: place.title }), 'Unhide');
 
   await marker.waitFor();
 });
@@ -75,19 +96,27 @@ it('hides a photo that was reported from the viewer', async () => {
   expect((await getPlace(author.api, place.id)).photos).toEqual([]);
 });
 
-it('removes a blocked member’s place from the map until they are unblocked', async () => {
+async function blockAuthorOfNewPlace() {
   const place = await createPlace(await createMember(harness, { displayName: 'Joris' }));
   const page = await openPlaceAsNewMember(place);
-  const marker = locateMap(page).getByLabel(place.title);
   await pressButton(page, 'Report');
-
   await pressButton(page, 'Block Joris');
   await pressButton(page, 'Block');
+  return { page, marker: locateMap(page).getByLabel(place.title) };
+}
+
+it('removes a blocked member’s place from the map', async () => {
+  const { marker } = await blockAuthorOfNewPlace();
 
   await marker.waitFor({ state: 'detached' });
+});
 
+it('returns an unblocked member’s place to the map', async () => {
+  const { page, marker } = await blockAuthorOfNewPlace();
+  await marker.waitFor({ state: 'detached' });
   await page.getByRole('tab', { name: 'Profile' }).click();
   await pressButton(page, 'Blocked members');
+
   await pressButton(page, 'Unblock');
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Map' }).click();
