@@ -3,8 +3,8 @@ import { useNavigationState } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
-import { PlaceMap } from '@/components/map/place-map';
-import { PlaceSheet } from '@/components/places/place-sheet';
+import { MainMap } from '@/components/map/main-map';
+import { DetailSheet } from '@/components/places/detail-sheet';
 import { MeasuredView } from '@/components/ui/measured-view';
 import { usePositionTracking } from '@/hooks/use-position-tracking';
 import { requireMember } from '@/lib/auth/sign-in-prompt';
@@ -36,7 +36,7 @@ export function MapScreen({
     <>
       <MeasuredView>
         {(size) => (
-          <PlaceMap
+          <MainMap
             size={size}
             selectedPlaceId={placeId}
             requestedCamera={camera}
@@ -48,7 +48,7 @@ export function MapScreen({
       {/* The portal's host surrounds the tabs, so the sheet covers the tab bar. */}
       {placeId !== undefined && isCurrentTab && (
         <Portal>
-          <PlaceSheet key={placeId} placeId={placeId} onClose={closePlace} />
+          <DetailSheet key={placeId} placeId={placeId} onClose={closePlace} />
         </Portal>
       )}
     </>

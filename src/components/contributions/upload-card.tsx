@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryTile } from '@/components/places/category-tile';
+import { CategoryThumbnail } from '@/components/places/category-thumbnail';
 import { Badge } from '@/components/ui/badge';
 import { ListCard } from '@/components/ui/list-card';
 import { colors, radii } from '@/constants/theme';
@@ -40,7 +40,7 @@ export function PlaceUploadCard({ upload }: { upload: PlaceUpload }): ReactNode 
 
   return (
     <ListCard
-      picture={<CategoryTile category={content.category} />}
+      picture={<CategoryThumbnail category={content.category} />}
       title={content.title}
       subtitle={describeUploadReason(upload) ?? facts}
       onPress={() => (refusal ? promptForUpload(upload) : openPlace(id))}

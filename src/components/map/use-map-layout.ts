@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePlaceSheetPeekHeight } from '@/components/places/place-sheet';
+import { usePlaceSheetPeekHeight } from '@/components/places/detail-sheet';
 import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheet-styles';
 import { sizes } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CategoryTile } from '@/components/places/category-tile';
+import { CategoryThumbnail } from '@/components/places/category-thumbnail';
 import { ScreenBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -46,7 +46,7 @@ export function CategoryStep({
             onPress={() => onSelect(category)}
             style={[styles.card, { minWidth }, category === selectedCategory && styles.selected]}
           >
-            <CategoryTile category={category} size={48} isRound />
+            <CategoryThumbnail category={category} size={48} isRound />
             <View>
               <Text variant="button">{t(`common.category.${category}`)}</Text>
               <Text variant="caption" color={colors.textSecondary}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryTile } from '@/components/places/category-tile';
+import { CategoryThumbnail } from '@/components/places/category-thumbnail';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { isZoneCategory } from '@/constants/categories';
@@ -34,7 +34,7 @@ export function LocationSummary({ category, vertices, onPress }: LocationSummary
       onPress={onPress}
       style={styles.card}
     >
-      <CategoryTile category={category} size={44} isRound />
+      <CategoryThumbnail category={category} size={44} isRound />
       <View style={styles.text}>
         <Text variant="rowTitle">{t(`common.category.${category}`)}</Text>
         <Text variant="caption">{location}</Text>

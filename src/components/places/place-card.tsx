@@ -8,7 +8,7 @@ import { formatDistance, joinFacts } from '@/lib/i18n/format';
 import { openPlace } from '@/lib/navigation';
 import { describeDogsInside, describePlaceKind } from '@/lib/places/describe-place';
 
-import { CategoryTile } from './category-tile';
+import { CategoryThumbnail } from './category-thumbnail';
 import { RatingSummary } from './rating-summary';
 import { StatusBadge } from './status-badge';
 
@@ -32,7 +32,7 @@ export const PlaceCard = memo(function PlaceCard({
 
   return (
     <ListCard
-      picture={<CategoryTile category={place.category} mediaId={place.thumbnailMediaId} />}
+      picture={<CategoryThumbnail category={place.category} mediaId={place.thumbnailMediaId} />}
       title={place.title}
       subtitle={joinFacts(describePlaceKind(place), note ?? describeDogsInside(place))}
       detail={<LeashLine place={place} />}

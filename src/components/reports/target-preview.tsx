@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryTile } from '@/components/places/category-tile';
+import { CategoryThumbnail } from '@/components/places/category-thumbnail';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { joinFacts } from '@/lib/i18n/format';
@@ -22,7 +22,7 @@ export function TargetPreview({ target, trailing }: TargetPreviewProps): ReactNo
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <CategoryTile category={target.category} mediaId={target.mediaId} size={56} />
+      <CategoryThumbnail category={target.category} mediaId={target.mediaId} size={56} />
       <View style={styles.text}>
         <Text variant="rowTitle">{describeTarget(target)}</Text>
         <Text variant="caption">

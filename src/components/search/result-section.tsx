@@ -9,7 +9,7 @@ import Trees from 'lucide-react-native/icons/trees';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryTile } from '@/components/places/category-tile';
+import { CategoryThumbnail } from '@/components/places/category-thumbnail';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
@@ -43,7 +43,7 @@ function LocationIcon({ kind }: Pick<GeocodeResult, 'kind'>): ReactNode {
 function ResultRow({ result, query }: { result: SearchResult; query?: string }): ReactNode {
   const content = isPlace(result)
     ? {
-        icon: <CategoryTile isRound category={result.category} size={ROW_ICON_SIZE} />,
+        icon: <CategoryThumbnail isRound category={result.category} size={ROW_ICON_SIZE} />,
         position: result.centroid,
         ...describePlace(result),
       }

@@ -42,7 +42,7 @@ export function usePlaceSheetPeekHeight(): number {
   return Math.min(PEEK_CONTENT_HEIGHT + bottom, Math.round(height * MAX_PEEK_FRACTION));
 }
 
-interface PlaceSheetProps {
+interface DetailSheetProps {
   placeId: string;
   onClose: () => void;
 }
@@ -51,7 +51,7 @@ function SheetBody({
   placeId,
   onClose,
   onDeleted,
-}: PlaceSheetProps & { onDeleted: () => void }): ReactNode {
+}: DetailSheetProps & { onDeleted: () => void }): ReactNode {
   const { t } = useTranslation();
   const state = usePlace(placeId);
   const title = state.place?.title;
@@ -110,7 +110,7 @@ function useSnapPoints() {
   return { snapPoints, animatedIndex, isExpanded, fitContent };
 }
 
-export function PlaceSheet({ placeId, onClose }: PlaceSheetProps): ReactNode {
+export function DetailSheet({ placeId, onClose }: DetailSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { snapPoints, animatedIndex, isExpanded, fitContent } = useSnapPoints();
   const sheetRef = useRef<BottomSheet>(null);

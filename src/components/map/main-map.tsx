@@ -27,7 +27,7 @@ import { PlaceLayers } from './place-layers';
 import { useListSnapshot } from './use-list-snapshot';
 import { useMapLayout } from './use-map-layout';
 
-interface PlaceMapProps {
+interface MainMapProps {
   size: Size;
   selectedPlaceId: string | undefined;
   /** The map moves whenever this changes. */
@@ -37,13 +37,13 @@ interface PlaceMapProps {
 }
 
 /** The main map with its toolbar, controls and list. */
-export function PlaceMap({
+export function MainMap({
   size,
   selectedPlaceId,
   requestedCamera,
   onSelect,
   onAddPress,
-}: PlaceMapProps): ReactNode {
+}: MainMapProps): ReactNode {
   const { t } = useTranslation();
   const mapRef = useRef<BaseMapHandle>(null);
   const { frame, snapPoints, snapIndex, setSnapIndex } = useMapLayout(size, !!selectedPlaceId);

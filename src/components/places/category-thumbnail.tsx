@@ -6,7 +6,7 @@ import { CATEGORY_STYLES } from '@/constants/categories';
 import { radii } from '@/constants/theme';
 import type { Category } from '@/lib/api/types';
 
-interface CategoryTileProps {
+interface CategoryThumbnailProps {
   category: Category;
   size?: number;
   isRound?: boolean;
@@ -15,12 +15,12 @@ interface CategoryTileProps {
 }
 
 /** A category's icon on its tint. */
-export const CategoryTile = memo(function CategoryTile({
+export const CategoryThumbnail = memo(function CategoryThumbnail({
   category,
   size = 64,
   isRound,
   mediaId,
-}: CategoryTileProps): ReactNode {
+}: CategoryThumbnailProps): ReactNode {
   const { color, tint, icon: Icon } = CATEGORY_STYLES[category];
   const borderRadius = isRound ? radii.full : radii.control;
   return (
