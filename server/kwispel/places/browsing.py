@@ -3,7 +3,7 @@
 import math
 from typing import Any
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, select
 
 from kwispel.auth.models import User
 from kwispel.geodata.text import fold_text
@@ -13,6 +13,7 @@ from kwispel.places.inputs import NearbyQuery, PlaceFilters, PlaceSearchQuery
 from kwispel.places.models import Place
 from kwispel.places.schemas import PlaceSummary
 from kwispel.places.summaries import list_places
+from kwispel.places.visibility import is_place_visible
 
 NEARBY_PLACE_COUNT = 50
 SEARCH_RESULT_COUNT = 8
@@ -55,6 +56,7 @@ def search_places(query: PlaceSearchQuery, viewer: User | None) -> list[PlaceSum
             (Place.lon - query.lon) * math.cos(math.radians(query.lat)),
         )
         tie_breaker = north * north + east * east
-    return list_places(
-        viewer, *conditions, order_by=(prefix_first, tie_breaker), limit=SEARCH_RESULT_COUNT
-    )
+    order = (prefix_first, tie_breaker)
+    # Choosing the ids first spares PostgreSQL from building a summary of every match.
+    best_ids = select(Place.id).where(is_place_visible(viewer), *conditions).order_by(*order)
+    return list_places(viewer, Place.id.in_(best_ids.limit(SEARCH_RESULT_COUNT)), order_by=order)
