@@ -4,6 +4,7 @@
  */
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+
 import type { DevicePosition, LocationPermission } from '@/platform/types';
 
 const MAX_EVENT_COUNT = 20;
