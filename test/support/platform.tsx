@@ -2,7 +2,6 @@ import { useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createTestIdentity } from './identity';
-
 import { createTestPhotos } from './photos';
 
 export const API_URL = 'https://kwispel.example.com';
