@@ -57,7 +57,11 @@ def render_viewport(query: ViewportQuery, viewer: User | None) -> str:
         "group_height": round(group_width * GROUP_HEIGHT_PER_WIDTH),
         "max_place_count": MAX_PLACE_COUNT,
     }
-    return db.session.connection().scalars(build_statement(filters, viewer_key), parameters).one()
+    statement = build_statement(filters, viewer_key)
+    content = db.session.connection().scalars(statement, parameters).one()
+    # Otherwise the request ends in a rollback, on which psycopg discards its prepared statements.
+    db.session.commit()
+    return content
 
 
 def choose_group_width(bounds: Bounds) -> int:
