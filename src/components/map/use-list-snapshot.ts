@@ -16,6 +16,12 @@ interface ListSnapshotOptions {
   collapseList: () => void;
 }
 
+interface ListSnapshotState {
+  snapshot: ListSnapshot | undefined;
+  setSnapshot: (snapshot: ListSnapshot | undefined) => void;
+  leaveList: () => void;
+}
+
 /**
  * The map zooms to a place that is opened from the list, which would empty that list. The snapshot
  * keeps its rows and scroll position, and closing the place moves the map back.
@@ -24,20 +30,24 @@ export function useListSnapshot({
   selectedPlaceId,
   moveCamera,
   collapseList,
-}: ListSnapshotOptions) {
+}: ListSnapshotOptions): ListSnapshotState {
   const [snapshot, setSnapshot] = useState<ListSnapshot>();
+  const [previousPlaceId, setPreviousPlaceId] = useState(selectedPlaceId);
 
   function leaveList(): void {
     setSnapshot(undefined);
     collapseList();
   }
 
-  const followSelection = useEffectEvent((placeId: string | undefined) => {
-    if (placeId === undefined) {
-      if (snapshot) moveCamera(snapshot.viewport);
-    } else if (placeId !== snapshot?.placeId) leaveList();
-  });
-  useEffect(() => followSelection(selectedPlaceId), [selectedPlaceId]);
+  if (selectedPlaceId !== previousPlaceId) {
+    setPreviousPlaceId(selectedPlaceId);
+    if (selectedPlaceId !== undefined && selectedPlaceId !== snapshot?.placeId) leaveList();
+  }
+
+  const restoreViewport = useEffectEvent(() => snapshot && moveCamera(snapshot.viewport));
+  useEffect(() => {
+    if (selectedPlaceId === undefined) restoreViewport();
+  }, [selectedPlaceId]);
 
   return { snapshot, setSnapshot, leaveList };
 }
