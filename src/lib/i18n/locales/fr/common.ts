@@ -44,7 +44,7 @@ export const common: typeof en.common = {
     map: 'Carte',
     saved: 'Favoris',
     contributions: 'Ajouts',
-    reports: 'Alertes',
+    reports: 'Modérer',
     profile: 'Profil',
   },
   category: {
