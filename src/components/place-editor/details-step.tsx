@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -41,9 +41,8 @@ export function DetailsStep(props: DetailsStepProps): ReactNode {
   const { draft, category, isPublished, isSaving, onChange, onLocationPress, onSubmit } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const schema = useMemo(() => createDetailsFormSchema(category), [category]);
   const { control, formState, handleSubmit, subscribe } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(createDetailsFormSchema(category)),
     defaultValues: draft.details,
   });
   const { field: photoIds } = useController({ control, name: 'photoIds' });
