@@ -29,6 +29,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     createProject('ios', [

@@ -9,5 +9,5 @@ module.exports = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   testTimeout: 90_000,
   // Each worker runs a browser and a server of its own.
-  maxWorkers: '50%',
+  maxWorkers: 2,
 };

@@ -1,4 +1,5 @@
-import { locateMap, moveMap } from '../../harness/map';
+import { toLonLat } from '@/lib/geometry/position';
+
 import { createMember } from '../../harness/members';
 import {
   chooseOption,
@@ -69,13 +70,13 @@ export const scenes: Scenes = {
     await tapVertices(device, [...corners.slice(0, 2), ...corners.slice(2).reverse()]);
     await capture('crossed');
     await pressButton(device, 'contribute.zone.undo');
-    const { lat, lon } = offsetPosition(MEADOW, 20, -170);
-    await tapVertices(device, [[lon, lat]]);
-    const firstCorner = device.page.getByLabel(device.t('contribute.zone.corner', { number: 1 }));
-    await firstCorner.dragTo(locateMap(device.page), {
-      targetPosition: { x: 40, y: 280 },
-      steps: 5,
-    });
+    await pressButton(device, 'contribute.zone.undo');
+    const otherCorners = [
+      offsetPosition(MEADOW, 60, 135),
+      offsetPosition(MEADOW, 170, 30),
+      offsetPosition(MEADOW, 90, -150),
+    ];
+    await tapVertices(device, otherCorners.map(toLonLat));
     await capture('valid');
     await device.page.getByLabel(device.t('contribute.zone.corner', { number: 2 })).click();
     await capture('selected');
