@@ -62,8 +62,8 @@ export function App({ platform }: { platform: Platform }): ReactNode {
                   <RootNavigator />
                 </NavigationContainer>
               </ErrorBoundary>
+              <ToastOutlet />
             </DialogOutlet>
-            <ToastOutlet />
           </PaperProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
