@@ -7,6 +7,12 @@ textarea {
   scrollbar-width: none;
 }
 
+/* On a phone a covered screen keeps its layout. Without one, a sheet would jump to its top. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .preview-map.leaflet-container {
   position: absolute;
   z-index: 0;

@@ -24,7 +24,7 @@ function scrollToTop({ page }: Device, text: string): Promise<void> {
 export const scenes: Scenes = {
   async rules({ openDevice, capture }) {
     const device = await openDevice({ time: SUMMER_NOON });
-    await device.page.getByTestId('map').getByLabel('Hondenweide Sint Pieter').waitFor();
+    await capture('map');
     await device.page.locator('[aria-expanded]').first().click();
     await capture('list');
     for (const [stateName, title] of Object.entries(DEMO_TITLE_BY_STATE)) {
