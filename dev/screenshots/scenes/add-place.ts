@@ -1,5 +1,6 @@
 import { toLonLat } from '@/lib/geometry/position';
 
+import { moveMap } from '../../harness/map';
 import { createMember } from '../../harness/members';
 import {
   chooseOption,
