@@ -51,6 +51,15 @@ const userContentStorage: StateStorage = {
     writeUserContent(key, text).catch(() => showToast(i18n.t('contribute.storageFailed'))),
 };
 
+function getStorageKey(storeName: string): string {
+  return `kwispel.${storeName}`;
+}
+
+/** Removes a store's value from the device, and leaves its state in memory. */
+export function removeStoredValue(storeName: string): Promise<void> {
+  return AsyncStorage.removeItem(getStorageKey(storeName));
+}
+
 /** A store that is saved on the device. Stored data that fails `schema` gives `initialState`. */
 export function createPersistedStore<State extends object>({
   name,
@@ -63,7 +72,7 @@ export function createPersistedStore<State extends object>({
 }: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist<State, [], [], unknown>(() => initialState, {
-      name: `kwispel.${name}`,
+      name: getStorageKey(name),
       version,
       migrate,
       partialize,

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { installPlatform } from '@/platform/current';
 
 import { endSession, expireSession, getProfile, startSession, updateProfile } from './session';
@@ -22,4 +24,14 @@ it('ignores a late 401 for the previous token', async () => {
   await expireSession('first');
 
   expect(getProfile()).toEqual(JORIS);
+});
+
+it('holds no profile of the previous member while the next token is written', async () => {
+  let storedProfile;
+  const write = async () => (storedProfile = await AsyncStorage.getItem('kwispel.profile'));
+  installPlatform({ tokenStorage: { write } });
+
+  await startSession({ token: 'third', user: SANNE });
+
+  expect(storedProfile).toBeNull();
 });

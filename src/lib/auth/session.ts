@@ -3,9 +3,11 @@ import { create } from 'zustand';
 
 import type { Profile, SessionGrant } from '@/lib/api/types';
 import { LANGUAGES } from '@/lib/i18n';
-import { createPersistedStore } from '@/lib/storage';
+import { createPersistedStore, removeStoredValue } from '@/lib/storage';
 import { getPlatform } from '@/platform/current';
 import type { Unsubscribe } from '@/platform/types';
+
+const PROFILE_STORE_NAME = 'profile';
 
 const profileSchema: z.ZodType<Profile> = z.object({
   id: z.string(),
@@ -22,7 +24,7 @@ const profileSchema: z.ZodType<Profile> = z.object({
 const tokenStore = create<{ token: string | null }>(() => ({ token: null }));
 
 export const profileStore = createPersistedStore<{ profile: Profile | null }>({
-  name: 'profile',
+  name: PROFILE_STORE_NAME,
   version: 1,
   schema: z.object({ profile: profileSchema.nullable() }),
   initialState: { profile: null },
@@ -43,6 +45,8 @@ export function updateProfile(profile: Profile): void {
 }
 
 export async function startSession({ token, user }: SessionGrant): Promise<void> {
+  // If the app is killed halfway, the new token must not pair up with another member's profile.
+  await removeStoredValue(PROFILE_STORE_NAME);
   await getPlatform().tokenStorage.write(token);
   tokenStore.setState({ token });
   profileStore.setState({ profile: user });
