@@ -16,6 +16,9 @@ def read_body() -> None:
     """Receive the body before the first query, so that a slow sender holds no connection."""
     if request.endpoint and request.method != "GET":
         request.get_data(parse_form_data=True)
+        if request.content_length is None:
+            # Werkzeug truncates a chunked body at the size limit, and raises 413 on the next read.
+            request.stream.read(1)
 
 
 def add_default_headers(response: Response) -> Response:

@@ -5,7 +5,7 @@ import pytest
 
 from kwispel.config import MAX_JSON_BODY_BYTES
 from kwispel.extensions import db
-from tests.support.places import create_place, create_scattered_places
+from tests.support.places import build_place_body, create_place, create_scattered_places
 
 
 @pytest.mark.parametrize("url", ["/health", "/unknown", "/privacy"])
@@ -56,6 +56,26 @@ def test_large_json_body_is_refused_unread(member_client):
     response = member_client.post("/places", input_stream=body, content_type="application/json")
 
     assert (response.status_code, body.tell()) == (413, 0)
+
+
+def post_chunked(client, path, body):
+    """Send `body` without a Content-Length, as gunicorn passes on a chunked request."""
+    return client.post(
+        path,
+        json=body,
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+
+def test_large_chunked_json_body_is_refused(member_client):
+    response = post_chunked(member_client, "/places", {"title": "a" * MAX_JSON_BODY_BYTES})
+
+    assert (response.status_code, response.json["code"]) == (413, "payload_too_large")
+
+
+def test_small_chunked_json_body_is_accepted(member_client):
+    assert post_chunked(member_client, "/places", build_place_body()).status_code == 201
 
 
 @pytest.mark.parametrize(
