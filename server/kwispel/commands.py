@@ -14,7 +14,8 @@ def translate_database_errors() -> Iterator[None]:
     try:
         yield
     except OperationalError as error:
-        raise ClickException(f"The database at DATABASE_URL failed: {error.orig}") from error
+        first_line = str(error.orig).partition("\n")[0]
+        raise ClickException(f"The database at DATABASE_URL failed: {first_line}") from error
     except ProgrammingError as error:
         if isinstance(error.orig, UndefinedTable):
             raise ClickException("The database is not migrated; run `db upgrade`.") from error

@@ -3,9 +3,13 @@
 from alembic import context
 from geoalchemy2 import alembic_helpers
 
+from kwispel.commands import translate_database_errors
 from kwispel.extensions import db
 
-with db.engine.connect() as connection:
+with translate_database_errors():
+    connection = db.engine.connect()
+
+with connection:
     context.configure(
         connection=connection,
         target_metadata=db.metadata,
