@@ -4,6 +4,7 @@ from hypothesis import strategies as st
 
 from kwispel.geodata.geocoder.keys import list_one_edit_variants
 from tests.geodata.extracts import BRUSSELS, UTRECHT
+from tests.support.database import record_queries
 from tests.support.users import create_client
 
 pytestmark = pytest.mark.usefixtures("map_data")
@@ -82,6 +83,8 @@ def test_imported_name_comes_first(query, expected):
         ("Oudegracht 99 utr", "99"),
         ("Oudegrahct 99 Utrecht", "99"),
         ("Oudegracht 99 Utrehct", "99"),
+        ("Oudegrahct 99 a Utrecht", "99A"),
+        ("Utrecht, Oudegrahct 99", "99"),
     ],
 )
 def test_address_comes_first(query, expected):
@@ -105,6 +108,14 @@ def test_address_has_its_position_postcode_and_town():
         "lon": 5.12,
         "lat": 52.09009,
     }
+
+
+def test_address_with_a_typo_needs_one_typo_lookup():
+    with record_queries() as statements:
+        list_results("Oudegrahct 99 Utrecht")
+
+    # The stored names, the town, the street and the house number.
+    assert len(statements) == 4
 
 
 def test_unknown_house_number_gives_the_street():

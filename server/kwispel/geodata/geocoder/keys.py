@@ -84,6 +84,13 @@ def build_unordered_key(words: Sequence[str]) -> str:
     return "#" + "".join(sorted(word for word in words if word not in PARTICLES)) + "#"
 
 
+def build_query_keys(words: Sequence[str]) -> set[str]:
+    """Return every key under which a name of `words` may be stored."""
+    spellings = list_spellings(words)
+    keys = {"".join(spelling) for spelling in spellings}
+    return keys | {build_unordered_key(spelling) for spelling in spellings if len(spelling) > 1}
+
+
 def build_number_key(house_number: str) -> str:
     """Return "42 a" for "42A", "42-a" and "42 A". "9-2" stays distinct from "92"."""
     return " ".join(NUMBER_OR_LETTERS.findall(fold_text(house_number)))

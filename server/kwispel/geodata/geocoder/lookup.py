@@ -1,5 +1,6 @@
-"""The geocoder's two queries: toponyms by key, and addresses by street or postcode."""
+"""The geocoder's queries: which keys exist, toponyms by key, and addresses by toponym."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from sqlalchemy import text
@@ -9,7 +10,7 @@ from kwispel.geodata.coverage import Country
 from kwispel.geodata.distance import KM_PER_DEGREE_LAT, KM_PER_DEGREE_LON, LonLat
 from kwispel.geodata.geocoder.cells import NATIONWIDE_CELL, list_cells_around
 from kwispel.geodata.geocoder.keys import (
-    build_unordered_key,
+    build_query_keys,
     list_one_edit_variants,
     list_spellings,
 )
@@ -37,6 +38,12 @@ def build_nearness_sql(table_name: str) -> str:
     return f"greatest(0, {MAX_NEARNESS_SCORE} - 1.6 * log(1 + {distance_km}))"
 
 
+# The first key from a probe on starts with that probe, if any key does.
+NEXT_KEYS_QUERY = text("""
+    SELECT probe, coalesce((SELECT min(key) FROM search_keys WHERE key >= probe), '')
+    FROM unnest(string_to_array(:probes, ' ')) AS probe
+""")
+
 # The first scan stops early for a short prefix. The second then supplies what matters most: all
 # towns and stations, and the streets around the position.
 TOPONYMS_QUERY = text(f"""
@@ -54,7 +61,8 @@ TOPONYMS_QUERY = text(f"""
             OFFSET 0) AS search_key
     ), best AS (
         SELECT *, relevance + {build_nearness_sql("hit")} AS score
-        FROM hit, LATERAL (SELECT weight + is_exact::int * {EXACT_MATCH_SCORE}) AS _(relevance)
+        FROM hit, LATERAL (
+            SELECT weight + is_exact::int * {EXACT_MATCH_SCORE}::float8) AS _(relevance)
         WHERE is_area OR NOT :areas_only
         ORDER BY score DESC, toponym_id, alternate_name NULLS FIRST LIMIT {3 * MAX_CANDIDATE_COUNT}
     )
@@ -110,8 +118,30 @@ class AddressMatch:
     nearness: float
 
 
+@dataclass(frozen=True)
+class StoredNames:
+    exact: set[Words]
+    prefixes: set[Words]
+
+    def contains(self, name: Words, *, is_prefix: bool) -> bool:
+        return name in (self.prefixes if is_prefix else self.exact)
+
+
 def bind_origin(origin: LonLat | None) -> dict[str, float | None]:
     return {"lon": origin.lon if origin else None, "lat": origin.lat if origin else None}
+
+
+def find_stored_names(names: Iterable[Words]) -> StoredNames:
+    """Tell in one query which of `names` the index holds as they were typed."""
+    keys_by_name = {name: build_query_keys(name) for name in names}
+    probes = " ".join(set().union(*keys_by_name.values()))
+    rows = db.session.execute(NEXT_KEYS_QUERY, {"probes": probes}).all()
+    exact_keys = {probe for probe, next_key in rows if next_key == probe}
+    prefix_keys = {probe for probe, next_key in rows if next_key.startswith(probe)}
+    return StoredNames(
+        exact={name for name, keys in keys_by_name.items() if keys & exact_keys},
+        prefixes={name for name, keys in keys_by_name.items() if keys & prefix_keys},
+    )
 
 
 def find_toponyms(
@@ -127,7 +157,7 @@ def find_toponyms(
         probes = set().union(*map(list_one_edit_variants, {typed_key, "".join(spellings[0])}))
         is_prefix = is_prefix and len(typed_key) >= MIN_TYPO_PREFIX_LENGTH
     else:
-        probes = keys | {build_unordered_key(each) for each in spellings if len(each) > 1}
+        probes = build_query_keys(words)
     parameters = bind_origin(origin) | {
         "probes": " ".join(probes),
         "local_probes": " ".join(keys) if is_prefix and not has_typo else "",

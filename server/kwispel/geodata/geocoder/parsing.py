@@ -35,6 +35,8 @@ class Reading:
     number_key: str | None
     # The last part of the query may still be being typed, so it matches as a prefix.
     is_area_last: bool
+    # The house number stands between the name and the area, and so delimits both.
+    is_postal_order: bool = False
 
 
 def list_word_sequences(query: str) -> list[Words]:
@@ -45,23 +47,32 @@ def list_word_sequences(query: str) -> list[Words]:
     return [words_without_postcode, words]
 
 
-def extract_house_numbers(words: Words) -> Iterator[tuple[Words, str | None]]:
-    """Yield the remaining words for each possible house number, then all words without one."""
+def extract_house_numbers(words: Words) -> Iterator[tuple[Words, str | None, Words]]:
+    """Yield each possible house number between the words around it, then all words without one."""
     for start, word in enumerate(words):
         if not NUMBER_WORD.fullmatch(word):
             continue
         for end in range(start + 1, min(start + MAX_NUMBER_WORD_COUNT, len(words)) + 1):
             if not all(map(SUFFIX_WORD.fullmatch, words[start + 1 : end])):
                 break
-            yield words[:start] + words[end:], build_number_key(" ".join(words[start:end]))
-    yield words, None
+            yield words[:start], build_number_key(" ".join(words[start:end])), words[end:]
+    yield words, None, ()
 
 
-def split_off_area(words: Words, number_key: str | None) -> Iterator[Reading]:
+def split_off_area(before: Words, number_key: str | None, after: Words) -> Iterator[Reading]:
+    words = before + after
+    # The "a" of "Kerkstraat 9 a" is a suffix rather than the start of a town.
+    is_area_after_number = not all(map(SUFFIX_WORD.fullmatch, after))
     if words:
         yield Reading(words, (), number_key, is_area_last=False)
     for length in range(1, min(MAX_AREA_WORD_COUNT + 1, len(words))):
-        yield Reading(words[:-length], words[-length:], number_key, is_area_last=True)
+        yield Reading(
+            words[:-length],
+            words[-length:],
+            number_key,
+            is_area_last=True,
+            is_postal_order=is_area_after_number and length == len(after),
+        )
         yield Reading(words[length:], words[:length], number_key, is_area_last=False)
 
 
@@ -70,8 +81,8 @@ def list_readings(query: str) -> list[Reading]:
     readings = dict.fromkeys(
         reading
         for words in list_word_sequences(query)
-        for remaining_words, number_key in extract_house_numbers(words)
-        for reading in split_off_area(remaining_words, number_key)
+        for before, number_key, after in extract_house_numbers(words)
+        for reading in split_off_area(before, number_key, after)
         if not reading.area or AREA.fullmatch(" ".join(reading.area))
     )
     return list(islice(sorted(readings, key=lambda reading: len(reading.area)), MAX_READING_COUNT))

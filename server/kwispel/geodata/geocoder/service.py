@@ -7,7 +7,14 @@ from functools import cache
 
 from kwispel.geodata.distance import LonLat, estimate_distance_km
 from kwispel.geodata.geocoder.keys import split_bilingual_name
-from kwispel.geodata.geocoder.lookup import AddressMatch, Candidate, find_addresses, find_toponyms
+from kwispel.geodata.geocoder.lookup import (
+    AddressMatch,
+    Candidate,
+    StoredNames,
+    find_addresses,
+    find_stored_names,
+    find_toponyms,
+)
 from kwispel.geodata.geocoder.parsing import Reading, list_readings
 from kwispel.geodata.models import GeocodeKind
 from kwispel.geodata.schemas import GeocodeQuery, GeocodeResult
@@ -72,6 +79,26 @@ def score_within_area(candidate: Candidate, area: Candidate) -> Candidate:
     return replace(candidate, score=candidate.score + area_score - SPLIT_QUERY_PENALTY)
 
 
+def can_match(reading: Reading, typo: TypoLocation, stored_names: StoredNames) -> bool:
+    """Tell whether the index holds each part of `reading` in which no typo is assumed."""
+    has_name = stored_names.contains(reading.name, is_prefix=not reading.is_area_last)
+    has_area = not reading.area or stored_names.contains(
+        reading.area, is_prefix=reading.is_area_last
+    )
+    return (has_name or typo is TypoLocation.NAME) and (has_area or typo is TypoLocation.AREA)
+
+
+def list_stages(readings: list[Reading]) -> Iterator[tuple[TypoLocation, list[Reading]]]:
+    """Yield the readings to try for each location of a typo, those in postal order first."""
+    stored_names = find_stored_names(
+        words for reading in readings for words in (reading.name, reading.area) if words
+    )
+    for typo in TypoLocation:
+        viable_readings = [each for each in readings if can_match(each, typo, stored_names)]
+        yield typo, [each for each in viable_readings if each.is_postal_order]
+        yield typo, [each for each in viable_readings if not each.is_postal_order]
+
+
 class Search:
     def __init__(self, origin: LonLat | None) -> None:
         self.origin = origin
@@ -93,9 +120,6 @@ class Search:
         return list(resolve_house_number(toponyms, reading.number_key, origin))
 
     def match_areas(self, reading: Reading, typo: TypoLocation) -> list[Candidate]:
-        # A typo in the area is only worth searching for beside a name that exists.
-        if typo is TypoLocation.AREA and not self.match_name(reading, self.origin, typo):
-            return []
         areas = self.find_toponyms(
             reading.area,
             self.origin,
@@ -126,11 +150,11 @@ class Search:
         return any(fold_text(match.name) == folded_query for match in matches)
 
     def find_candidates(self, readings: list[Reading]) -> list[Candidate]:
-        """Assume a typo only if nothing accounts for the whole query as it was typed."""
+        """Stop at the first stage with a match that accounts for the whole query."""
         candidates = []
-        for typo in TypoLocation:
+        for typo, stage_readings in list_stages(readings):
             is_explained = False
-            for reading in readings:
+            for reading in stage_readings:
                 matches = self.match_reading(reading, typo)
                 is_explained |= any(
                     reading.number_key is None or match.kind == GeocodeKind.ADDRESS
