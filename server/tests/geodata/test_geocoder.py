@@ -114,8 +114,8 @@ def test_address_with_a_typo_needs_one_typo_lookup():
     with record_queries() as statements:
         list_results("Oudegrahct 99 Utrecht")
 
-    # The stored names, the town, the street and the house number.
-    assert len(statements) == 4
+    # The whole query as a name, the stored names, the town, the street and the house number.
+    assert len(statements) == 5
 
 
 def test_unknown_house_number_gives_the_street():
@@ -124,6 +124,14 @@ def test_unknown_house_number_gives_the_street():
 
 def test_unknown_street_gives_the_town():
     assert list_names("Ginnekenweg 12, Breda") == ["Breda"]
+
+
+def test_unknown_part_of_a_district_gives_the_district():
+    assert list_names("Cadzand-Bad") == ["Cadzand"]
+
+
+def test_unknown_name_in_an_ambiguous_district_has_no_results():
+    assert list_results("qqqqxxxx centrum") == []
 
 
 @pytest.mark.parametrize("query", ["Vaartstraat", "Rue du Canal", "rue canal bruxelles"])
@@ -155,6 +163,27 @@ def test_town_has_the_province_of_its_own_municipality():
     near_alkmaar = (4.75, 52.63)
 
     assert list_results("bergen", near_alkmaar)[0]["parent"] == "Noord-Holland"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("Bergen NH", ("Bergen", "Noord-Holland")),
+        ("Bergen (N.H.)", ("Bergen", "Noord-Holland")),
+        ("Bergen L", ("Bergen", "Limburg")),
+        ("Bergen, Limburg", ("Bergen", "Limburg")),
+        ("Hengelo Gld", ("Hengelo", "Bronckhorst")),
+        ("Hasselt Ov", ("Hasselt", "Zwartewaterland")),
+    ],
+)
+def test_province_chooses_between_namesakes(query, expected):
+    result = list_results(query)[0]
+
+    assert (result["name"], result["parent"]) == expected
+
+
+def test_town_of_an_address_can_have_its_province():
+    assert list_names("Oudegracht 99 Utrecht Ut")[0] == "Oudegracht 99"
 
 
 def test_larger_namesake_comes_first():

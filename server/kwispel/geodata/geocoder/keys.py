@@ -77,18 +77,23 @@ def list_spellings(words: Sequence[str]) -> list[tuple[str, ...]]:
 
 
 def build_unordered_key(words: Sequence[str]) -> str:
-    """Return a key that is the same for "rue du canal" and "canal rue".
+    """Return a key that is the same for "rue du canal" and "canal rue"."""
+    return build_whole_key(sorted(word for word in words if word not in PARTICLES))
 
-    The enclosing "#" keeps it out of prefix matches.
-    """
-    return "#" + "".join(sorted(word for word in words if word not in PARTICLES)) + "#"
+
+def build_whole_key(words: Sequence[str]) -> str:
+    """Join `words` between two "#", which keep the key out of prefix matches."""
+    return "#" + "".join(words) + "#"
 
 
 def build_query_keys(words: Sequence[str]) -> set[str]:
     """Return every key under which a name of `words` may be stored."""
-    spellings = list_spellings(words)
-    keys = {"".join(spelling) for spelling in spellings}
-    return keys | {build_unordered_key(spelling) for spelling in spellings if len(spelling) > 1}
+    keys = set()
+    for spelling in list_spellings(words):
+        keys.add("".join(spelling))
+        if len(spelling) > 1:
+            keys |= {build_whole_key(spelling), build_unordered_key(spelling)}
+    return keys
 
 
 def build_number_key(house_number: str) -> str:

@@ -167,14 +167,18 @@ class Search:
         return candidates
 
     def find_named_towns(self, readings: list[Reading]) -> list[Candidate]:
-        """Return the town of an address whose street is not in the index."""
-        return [
-            area
-            for reading in readings
-            if reading.area
-            for area in self.match_areas(reading, TypoLocation.NOWHERE)
-            if area.is_exact and area.kind == GeocodeKind.LOCALITY
-        ]
+        """Return the town that a query names beside something that is not in the index.
+
+        Some villages are bundled only as a district, so a district with a unique name counts too.
+        """
+        towns, districts = [], []
+        for reading in readings:
+            areas = self.match_areas(reading, TypoLocation.NOWHERE) if reading.area else []
+            exact_areas = [area for area in areas if area.is_exact]
+            towns += [area for area in exact_areas if area.kind == GeocodeKind.LOCALITY]
+            if len(exact_areas) == 1 and exact_areas[0].kind == GeocodeKind.DISTRICT:
+                districts += exact_areas
+        return towns or districts
 
 
 def is_duplicate(candidate: Candidate, other: Candidate) -> bool:

@@ -18,6 +18,7 @@ from kwispel.geodata.imports.datasets import (
     replace_dataset,
 )
 from kwispel.geodata.imports.place_names import PLACE_NAMES_PATH, PlaceName, read_place_names
+from kwispel.geodata.imports.provinces import list_qualified_names
 from kwispel.geodata.imports.toponyms import NewToponym, store_toponyms
 from kwispel.geodata.models import DatasetName, FeatureKind, GeocodeKind, LabelKind
 from kwispel.geodata.tiles.grid import MAX_ZOOM, OVERVIEW_MAX_ZOOM
@@ -122,6 +123,7 @@ def build_toponym(toponym_id: int, place: PlaceName) -> NewToponym:
         lon=place.lon,
         lat=place.lat,
         importance=place.importance,
+        qualified_names=list_qualified_names(place),
     )
 
 

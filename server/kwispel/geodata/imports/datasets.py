@@ -27,7 +27,7 @@ from kwispel.geodata.models import (
 from kwispel.geodata.tiles.grid import EARTH_RADIUS_M
 
 # Increase it with any change to what an import stores, so that `geodata load` loads again.
-FORMAT_VERSION = 3
+FORMAT_VERSION = 4
 IMPORT_LOCK_NAME = "geodata import"
 
 

@@ -48,6 +48,7 @@ class PlaceName:
     lon: float
     lat: float
     is_namesake: bool = False
+    province: str | None = None
 
     @property
     def importance(self) -> float:
@@ -95,17 +96,19 @@ def mark_namesakes(places: list[PlaceName]) -> None:
 
 
 def assign_provinces(places: list[PlaceName]) -> None:
-    """Give a Dutch town its province where the municipality would only repeat its name."""
+    """Set each province. It is also a Dutch town's parent where that would repeat its name."""
     municipalities_by_name: dict[str, list[PlaceName]] = defaultdict(list)
     for place in places:
         if place.kind == GeocodeKind.MUNICIPALITY:
             municipalities_by_name[PARENT_NAMES.get(place.name, place.name)].append(place)
     for place in places:
-        is_dutch_town = (place.kind, place.country) == (GeocodeKind.LOCALITY, Country.NL)
-        municipalities = municipalities_by_name[place.parent]
-        if is_dutch_town and place.parent.startswith(place.name) and municipalities:
+        if place.country == Country.BE or place.kind == GeocodeKind.MUNICIPALITY:
+            place.province = place.parent
+        elif municipalities := municipalities_by_name[place.parent]:
             # Both Noord-Holland and Limburg have a Bergen.
-            place.parent = min(municipalities, key=partial(estimate_distance_km, place)).parent
+            place.province = min(municipalities, key=partial(estimate_distance_km, place)).parent
+            if place.kind == GeocodeKind.LOCALITY and place.parent.startswith(place.name):
+                place.parent = place.province
 
 
 @cache

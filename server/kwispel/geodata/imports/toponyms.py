@@ -1,13 +1,14 @@
 """Stores toponyms with their search keys."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from kwispel.geodata.coverage import Country
 from kwispel.geodata.geocoder.cells import NATIONWIDE_CELL, get_cell
 from kwispel.geodata.geocoder.keys import (
     PARTICLES,
     build_unordered_key,
+    build_whole_key,
     list_spellings,
     split_bilingual_name,
 )
@@ -19,6 +20,8 @@ from kwispel.geodata.text import fold_text
 ALTERNATE_NAME_PENALTY = 1.5
 PARTIAL_NAME_PENALTY = 2.0
 REWORDED_NAME_PENALTY = 0.5
+# Added for a name with its province, so that it outranks a larger namesake.
+QUALIFIED_NAME_BONUS = 2.0
 
 LOCAL_KINDS = {GeocodeKind.STREET, GeocodeKind.PARK, GeocodeKind.POSTCODE}
 NON_AREA_KINDS = {GeocodeKind.STREET, GeocodeKind.PARK, GeocodeKind.STATION}
@@ -40,6 +43,8 @@ class NewToponym:
     lat: float
     # On the scale of log10 of a town's population.
     importance: float
+    # The name followed by each spelling of its province: "Bergen NH".
+    qualified_names: list[str] = field(default_factory=list)
 
 
 def list_own_keys(name: str) -> Iterator[tuple[str, float]]:
@@ -69,6 +74,10 @@ def build_keys(toponym: NewToponym) -> dict[str, tuple[str | None, float]]:
         (ALTERNATE_NAME_PENALTY, "".join(words), alternate_name)
         for alternate_name in toponym.alternate_names
         for words in list_spellings(fold_text(alternate_name).split())
+    ]
+    candidates += [
+        (-QUALIFIED_NAME_BONUS, build_whole_key(fold_text(qualified_name).split()), None)
+        for qualified_name in toponym.qualified_names
     ]
     keys: dict[str, tuple[str | None, float]] = {}
     for penalty, key, alternate_name in sorted(candidates, key=lambda candidate: candidate[0]):
