@@ -6,6 +6,7 @@ from apiflask import APIFlask
 
 from kwispel import health
 from kwispel.auth import setup as auth
+from kwispel.compression import compress_response
 from kwispel.config import Settings, build_flask_config, load_settings
 from kwispel.error_handlers import register_error_handlers
 from kwispel.extensions import init_extensions
@@ -36,6 +37,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app.config.update(build_flask_config(settings or load_settings()))
 
     register_request_log(app)
+    app.after_request(compress_response)
     init_extensions(app)
     limiter.init_app(app)
     register_job(app, delete_expired_counters, timedelta(minutes=10))
