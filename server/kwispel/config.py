@@ -10,6 +10,8 @@ from flask import current_app
 from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from kwispel.connection_pool import FairQueuePool
+
 MAX_JSON_BODY_BYTES = 64 * 1024
 SESSION_LIFETIME = timedelta(days=90)
 # Without these, a database host that vanishes leaves its connections waiting for many minutes.
@@ -100,11 +102,11 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         "JWT_SECRET_KEY": settings.secret_key.get_secret_value(),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "JWT_ACCESS_TOKEN_EXPIRES": SESSION_LIFETIME,
-        "COMPRESS_ALGORITHM": "gzip",
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
             # Bound values hold email addresses and positions, which must stay out of the log.
             "hide_parameters": True,
+            "poolclass": FairQueuePool,
             "pool_pre_ping": True,
             "pool_size": settings.database_pool_size,
             # Room for the scheduler's jobs, each of which takes two connections.
