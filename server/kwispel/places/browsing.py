@@ -1,4 +1,4 @@
-"""Finds places by distance and by title."""
+"""Filters places, and finds them by title."""
 
 import math
 from typing import Any
@@ -7,15 +7,12 @@ from sqlalchemy import ColumnElement, select
 
 from kwispel.auth.models import User
 from kwispel.geodata.text import fold_text
-from kwispel.places.fields import Position
-from kwispel.places.geometry import build_sql_point, cast_to_geography
-from kwispel.places.inputs import NearbyQuery, PlaceFilters, PlaceSearchQuery
+from kwispel.places.inputs import PlaceFilters, PlaceSearchQuery
 from kwispel.places.models import Place
 from kwispel.places.schemas import PlaceSummary
 from kwispel.places.summaries import list_places
 from kwispel.places.visibility import is_place_visible
 
-NEARBY_PLACE_COUNT = 50
 SEARCH_RESULT_COUNT = 8
 
 
@@ -28,16 +25,6 @@ def build_filter_conditions(filters: PlaceFilters) -> list[ColumnElement[bool]]:
         (filters.dogs_inside, Place.dogs_inside.is_(True)),
     ]
     return [condition for is_set, condition in conditions if is_set]
-
-
-def find_nearby_places(query: NearbyQuery, viewer: User | None) -> list[PlaceSummary]:
-    origin = build_sql_point(Position(lat=query.lat, lon=query.lon))
-    return list_places(
-        viewer,
-        *build_filter_conditions(query),
-        order_by=(Place.centroid.op("<->")(cast_to_geography(origin)),),
-        limit=NEARBY_PLACE_COUNT,
-    )
 
 
 def search_places(query: PlaceSearchQuery, viewer: User | None) -> list[PlaceSummary]:

@@ -5,7 +5,7 @@ from flask import Response
 
 from kwispel.auth.guards import get_viewer, lock_contributor, token_auth
 from kwispel.openapi import describe_repeat_response
-from kwispel.places import browsing, editing, feedback, viewport
+from kwispel.places import browsing, editing, feedback, nearby, viewport
 from kwispel.places.inputs import (
     DevicePosition,
     NearbyQuery,
@@ -17,6 +17,7 @@ from kwispel.places.inputs import (
 )
 from kwispel.places.schemas import PlaceDetail, PlaceList, ViewportContent
 from kwispel.places.summaries import get_place_detail
+from kwispel.transactions import skip_transaction
 
 blueprint = APIBlueprint("places", __name__, url_prefix="/places")
 # APIFlask annotates `optional` as a string.
@@ -24,6 +25,7 @@ allow_guests = blueprint.auth_required(token_auth, optional=True)  # type: ignor
 
 
 @blueprint.get("")
+@skip_transaction
 @allow_guests
 @blueprint.input(ViewportQuery, location="query", arg_name="query")
 @blueprint.output(ViewportContent)
@@ -33,12 +35,13 @@ def get_viewport(query: ViewportQuery) -> Response:
 
 
 @blueprint.get("/nearby")
+@skip_transaction
 @allow_guests
 @blueprint.input(NearbyQuery, location="query", arg_name="query")
 @blueprint.output(PlaceList)
-def get_nearby_places(query: NearbyQuery) -> PlaceList:
+def get_nearby_places(query: NearbyQuery) -> Response:
     """List the 50 places whose centroid is nearest, nearest first."""
-    return PlaceList(places=browsing.find_nearby_places(query, get_viewer()))
+    return Response(nearby.render_nearby_places(query, get_viewer()), mimetype="application/json")
 
 
 @blueprint.get("/search")
@@ -51,6 +54,7 @@ def search_places(query: PlaceSearchQuery) -> PlaceList:
 
 
 @blueprint.get("/<uuid:place_id>")
+@skip_transaction
 @allow_guests
 @blueprint.output(PlaceDetail)
 def get_place(place_id: UUID) -> PlaceDetail:

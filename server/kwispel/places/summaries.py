@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Numeric, Select, case, cast, func, select
+from sqlalchemy import CTE, ColumnElement, Numeric, Select, Subquery, case, cast, func, select
 
 from kwispel.auth.models import User
 from kwispel.auth.schemas import Member
@@ -54,6 +54,11 @@ def select_summaries(viewer: Viewer | None) -> Select[Any]:
         .scalar_subquery()
     )
     return select(*SUMMARY_COLUMNS, thumbnail_media_id.label("thumbnailMediaId"))
+
+
+def build_json_array(rows: CTE | Subquery) -> ColumnElement[Any]:
+    array = func.coalesce(func.json_agg(rows.table_valued()), func.json_build_array())
+    return select(array).scalar_subquery()
 
 
 def list_places(

@@ -1,7 +1,7 @@
 """Answers a viewport, which every movement of the map requests.
 
 One statement chooses between places and clusters and renders the JSON, and it is built once for
-each viewer and set of filters. Doing either in Python takes several times longer than the query.
+each kind of viewer and set of filters. In Python, either takes several times as long as the query.
 """
 
 import math
@@ -9,13 +9,11 @@ from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import (
-    CTE,
     ColumnElement,
     CompoundSelect,
     Double,
     Integer,
     Select,
-    Subquery,
     Text,
     and_,
     bindparam,
@@ -33,8 +31,8 @@ from kwispel.extensions import db
 from kwispel.places.browsing import build_filter_conditions
 from kwispel.places.inputs import Bounds, PlaceFilters, ViewportQuery
 from kwispel.places.models import CELLS_PER_DEGREE, Place
-from kwispel.places.summaries import select_summaries
-from kwispel.places.visibility import ViewerKey, is_place_visible
+from kwispel.places.summaries import build_json_array, select_summaries
+from kwispel.places.visibility import ViewerKey, get_viewer_key, is_place_visible
 
 MAX_PLACE_COUNT = 300
 # The longest side of a viewport spans between half this many groups and this many.
@@ -49,19 +47,16 @@ GROUP_HEIGHT = bindparam("group_height", type_=Integer)
 
 def render_viewport(query: ViewportQuery, viewer: User | None) -> str:
     """Return the JSON of ViewportContent."""
-    viewer_key = viewer and ViewerKey(viewer.id, viewer.is_moderator, viewer.is_suspended)
     filters = PlaceFilters.model_validate(dict(query))
     group_width = choose_group_width(query.bbox)
     parameters = query.bbox._asdict() | {
         "group_width": group_width,
         "group_height": round(group_width * GROUP_HEIGHT_PER_WIDTH),
         "max_place_count": MAX_PLACE_COUNT,
+        "viewer_id": viewer and viewer.id,
     }
-    statement = build_statement(filters, viewer_key)
-    content = db.session.connection().scalars(statement, parameters).one()
-    # Otherwise the request ends in a rollback, on which psycopg discards its prepared statements.
-    db.session.commit()
-    return content
+    statement = build_statement(filters, get_viewer_key(viewer))
+    return db.session.connection().scalars(statement, parameters).one()
 
 
 def choose_group_width(bounds: Bounds) -> int:
@@ -75,7 +70,12 @@ def choose_group_width(bounds: Bounds) -> int:
 def build_statement(filters: PlaceFilters, viewer: ViewerKey | None) -> Select[str]:
     conditions = [is_place_visible(viewer), *build_filter_conditions(filters)]
     clusters = select_clusters(conditions).cte()
-    places = select_summaries(viewer).where(overlaps_box(WEST, SOUTH, EAST, NORTH), *conditions)
+    places = (
+        select_summaries(viewer)
+        .where(overlaps_box(WEST, SOUTH, EAST, NORTH), *conditions)
+        # gzip finds a repeated `authorId` only in the preceding 32 kB.
+        .order_by(Place.author_id)
+    )
     place_count = select(func.sum(clusters.c["count"])).scalar_subquery()
     nothing = func.json_build_array()
     # PostgreSQL runs only the branch that applies.
@@ -129,8 +129,3 @@ def convert_to_cell(degrees: ColumnElement[Any]) -> ColumnElement[int]:
 
 def overlaps_box(*west_south_east_north: ColumnElement[Any]) -> ColumnElement[bool]:
     return Place.geometry.bool_op("&&")(func.ST_MakeEnvelope(*west_south_east_north, 4326))
-
-
-def build_json_array(rows: CTE | Subquery) -> ColumnElement[Any]:
-    array = func.coalesce(func.json_agg(rows.table_valued()), func.json_build_array())
-    return select(array).scalar_subquery()

@@ -7,7 +7,7 @@ neither their photos nor their unverified places.
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select, true
+from sqlalchemy import BindParameter, ColumnElement, Uuid, and_, bindparam, or_, select, true
 from sqlalchemy.orm import InstrumentedAttribute
 
 from kwispel.auth.models import Block, User
@@ -15,14 +15,18 @@ from kwispel.places.models import Photo, Place
 
 
 class ViewerKey(NamedTuple):
-    """All that the rule reads of a user, in a form that can key a cache."""
+    """Stands for a user in a cached statement, whose parameter `viewer_id` takes their id."""
 
-    id: UUID
     is_moderator: bool
     is_suspended: bool
+    id: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid)
 
 
 Viewer = User | ViewerKey
+
+
+def get_viewer_key(viewer: User | None) -> ViewerKey | None:
+    return ViewerKey(viewer.is_moderator, viewer.is_suspended) if viewer else None
 
 
 def can_moderate(viewer: Viewer | None) -> bool:
