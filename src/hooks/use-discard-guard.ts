@@ -13,11 +13,19 @@ function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before the screen closes with unsaved input, whichever button or gesture closes it. */
-export function useDiscardGuard(hasUnsavedInput: boolean, confirmLeaving = confirmDiscard): void {
+/**
+ * Asks before the screen closes with unsaved input, whichever button or gesture closes it. While
+ * `pendingInput` is given, the question waits for it, so that the answer covers that input too.
+ */
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  confirmLeaving = confirmDiscard,
+  pendingInput?: Promise<void>,
+): void {
   const navigation = useNavigation();
 
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+  usePreventRemove(hasUnsavedInput || pendingInput !== undefined, async ({ data }) => {
+    await pendingInput;
     if (await confirmLeaving()) navigation.dispatch(data.action);
   });
 }

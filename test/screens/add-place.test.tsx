@@ -5,6 +5,7 @@ import { BackHandler } from 'react-native';
 import { CATEGORY_STYLES } from '@/constants/categories';
 import { colors } from '@/constants/theme';
 import { endSession, startSession } from '@/lib/auth/session';
+import { navigationRef } from '@/lib/navigation';
 import { getOwnUploads } from '@/lib/uploads/store';
 
 import { buildSquare, DEFAULT_POSITION, offsetPosition } from '../../dev/fake-api';
@@ -324,6 +325,48 @@ describe('photos', () => {
     await pressButton('Open Settings');
 
     await waitFor(() => expect(platform.openSettings).toHaveBeenCalled());
+  });
+});
+
+describe('a photo that is still being resized', () => {
+  let finishResizing: () => void;
+
+  beforeEach(async () => {
+    const { photos } = await renderApp({ user });
+    const { saveFile } = photos;
+    const resizing = new Promise<void>((resolve) => (finishResizing = resolve));
+    photos.saveFile = jest.fn((...args) => resizing.then(() => saveFile(...args)));
+    await startAdding('Shop');
+    for (const name of ['It’s here', 'Add photo', 'Choose from library']) await pressButton(name);
+    await waitFor(() => expect(photos.saveFile).toHaveBeenCalled());
+  });
+
+  it('stays in the form when the member goes back a step', async () => {
+    await pressButton('Back');
+    await act(async () => finishResizing());
+
+    await pressButton('It’s here');
+
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+  });
+
+  it('stays in the form when the member changes the location', async () => {
+    await pressButton(/Change/);
+    await act(async () => finishResizing());
+
+    await screen.findByText('What did you find?');
+    for (const name of ['Shop', 'It’s here']) await pressButton(name);
+
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+  });
+
+  it('can be kept in the draft when a swipe closes the screen', async () => {
+    await act(async () => navigationRef.goBack());
+    await act(async () => finishResizing());
+
+    for (const name of ['Keep draft', 'Add a place']) await pressButton(name);
+
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -32,13 +32,17 @@ interface DetailsStepProps {
   /** A published place gets its photos on its sheet, and cannot be changed offline. */
   isPublished: boolean;
   isSaving: boolean;
+  isAddingPhotos: boolean;
   onChange: (details: PlaceDetails) => void;
+  /** `addition` resolves once the picked photos have been passed to `onChange`. */
+  onPhotoAdditionStart: (addition: Promise<void>) => void;
   onLocationPress: () => void;
   onSubmit: (details: PlaceDetails) => Promise<void>;
 }
 
 export function DetailsStep(props: DetailsStepProps): ReactNode {
-  const { draft, category, isPublished, isSaving, onChange, onLocationPress, onSubmit } = props;
+  const { draft, category, isPublished, isSaving, isAddingPhotos } = props;
+  const { onChange, onPhotoAdditionStart, onLocationPress, onSubmit } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { control, formState, handleSubmit, subscribe } = useForm({
@@ -46,7 +50,6 @@ export function DetailsStep(props: DetailsStepProps): ReactNode {
     defaultValues: draft.details,
   });
   const { field: photoIds } = useController({ control, name: 'photoIds' });
-  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const isBusy = isSaving || formState.isSubmitting;
 
   useEffect(
@@ -55,10 +58,8 @@ export function DetailsStep(props: DetailsStepProps): ReactNode {
   );
 
   async function addPhotos(): Promise<void> {
-    setIsAddingPhotos(true);
     const addedIds = await pickPhotos(MAX_PHOTOS_PER_ADDITION - photoIds.value.length);
     photoIds.onChange([...photoIds.value, ...addedIds]);
-    setIsAddingPhotos(false);
   }
 
   function submitForm(): void {
@@ -113,7 +114,7 @@ export function DetailsStep(props: DetailsStepProps): ReactNode {
           <PhotoField
             photoIds={photoIds.value}
             isAdding={isAddingPhotos}
-            onAdd={addPhotos}
+            onAdd={() => onPhotoAdditionStart(addPhotos())}
             onRemove={(removedId) =>
               photoIds.onChange(photoIds.value.filter((id) => id !== removedId))
             }

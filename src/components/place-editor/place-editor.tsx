@@ -1,4 +1,4 @@
-import { useCallback, useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressLine } from '@/components/ui/progress-line';
@@ -58,17 +58,26 @@ export function PlaceEditor(props: PlaceEditorProps): ReactNode {
   const { subject, draft, hasUnsavedInput, notice, onChange, onSave, confirmLeaving } = props;
   const { t } = useTranslation();
   const { mutateAsync, data: savedPlaceId, isPending: isSaving } = useWrite(onSave);
+  const [photoAddition, setPhotoAddition] = useState<Promise<void>>();
   const isEditing = subject !== 'new';
   const previousStep = getPreviousStep(draft, isEditing);
   const stepNumber = DRAFT_STEPS.indexOf(draft.step) + 1;
 
+  const returnToStep = useCallback(
+    async (step: PlaceDraft['step']) => {
+      // Photos that are being resized reach the draft only while the details step is mounted.
+      if (photoAddition) await photoAddition;
+      onChange({ step });
+    },
+    [onChange, photoAddition],
+  );
   const goBack = useCallback(() => {
-    if (previousStep && !isSaving) onChange({ step: previousStep });
-  }, [isSaving, onChange, previousStep]);
+    if (previousStep && !isSaving) void returnToStep(previousStep);
+  }, [isSaving, previousStep, returnToStep]);
   const handleBack = previousStep || isSaving ? goBack : undefined;
   useBackButton(handleBack);
 
-  useDiscardGuard(hasUnsavedInput && !savedPlaceId, confirmLeaving);
+  useDiscardGuard(hasUnsavedInput && !savedPlaceId, confirmLeaving, photoAddition);
   useEffect(() => {
     if (savedPlaceId) openPlace(savedPlaceId);
   }, [savedPlaceId]);
@@ -91,8 +100,12 @@ export function PlaceEditor(props: PlaceEditorProps): ReactNode {
         <DetailsStep
           {...{ draft, category, isSaving }}
           isPublished={subject === 'published'}
+          isAddingPhotos={photoAddition !== undefined}
           onChange={(details) => onChange({ details })}
-          onLocationPress={() => onChange({ step: 'category' })}
+          onPhotoAdditionStart={(addition) =>
+            setPhotoAddition(addition.finally(() => setPhotoAddition(undefined)))
+          }
+          onLocationPress={() => void returnToStep('category')}
           onSubmit={async (details) => {
             // useWrite shows the error.
             await mutateAsync(toSubmission(draft, category, details)).catch(() => undefined);
