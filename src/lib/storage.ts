@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { persist, type PersistStorage, type StateStorage } from 'zustand/middleware';
 
 import { i18n } from './i18n';
 import { showToast } from './toast';
@@ -16,8 +16,8 @@ interface PersistedStoreOptions<State> {
   schema: z.ZodType<State>;
   initialState: State;
   migrate?: (storedState: unknown, storedVersion: number) => unknown;
-  /** Selects the part of the state to store. */
-  partialize?: (state: State) => State;
+  /** Returns the JSON of the state, or of the part of it to store. */
+  serializeState?: (state: State) => string;
   /** True for data that exists nowhere else, as opposed to a cache or a setting. */
   isUserContent?: boolean;
 }
@@ -51,6 +51,19 @@ const userContentStorage: StateStorage = {
     writeUserContent(key, text).catch(() => showToast(i18n.t('contribute.storageFailed'))),
 };
 
+/** Reads and writes the format of zustand's `createJSONStorage`, which takes no serialiser. */
+function createStateStorage<State>(
+  textStorage: StateStorage,
+  serializeState: (state: State) => string,
+): PersistStorage<State> {
+  return {
+    getItem: async (key) => JSON.parse((await textStorage.getItem(key)) ?? 'null'),
+    setItem: (key, { state, version }) =>
+      textStorage.setItem(key, `{"state":${serializeState(state)},"version":${version}}`),
+    removeItem: textStorage.removeItem,
+  };
+}
+
 function getStorageKey(storeName: string): string {
   return `kwispel.${storeName}`;
 }
@@ -67,16 +80,19 @@ export function createPersistedStore<State extends object>({
   schema,
   initialState,
   migrate = () => undefined,
-  partialize = (state) => state,
+  serializeState = JSON.stringify,
   isUserContent = false,
 }: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
-    persist<State, [], [], unknown>(() => initialState, {
+    persist(() => initialState, {
       name: getStorageKey(name),
       version,
-      migrate,
-      partialize,
-      storage: createJSONStorage(() => (isUserContent ? userContentStorage : cacheStorage)),
+      // `merge` validates the result.
+      migrate: (storedState, storedVersion) => migrate(storedState, storedVersion) as State,
+      storage: createStateStorage(
+        isUserContent ? userContentStorage : cacheStorage,
+        serializeState,
+      ),
       merge: (storedState) => schema.safeParse(storedState).data ?? initialState,
       skipHydration: true,
     }),
@@ -102,10 +118,13 @@ export function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>): z.Z
 }
 
 /** Returns the leading `items` that fit in one stored value. */
-export function takeWithinStorageLimit<Item>(items: Item[]): Item[] {
+export function takeWithinStorageLimit<Item>(
+  items: Item[],
+  serializeItem: (item: Item) => string = JSON.stringify,
+): Item[] {
   let characterCount = 0;
   return items.filter((item) => {
-    characterCount += JSON.stringify(item).length;
+    characterCount += serializeItem(item).length;
     return characterCount <= MAX_STORED_CHARACTER_COUNT;
   });
 }

@@ -6,7 +6,7 @@ import { queryClient } from '@/lib/api/query-client';
 import { endSession, getProfile, profileStore } from '@/lib/auth/session';
 import { toggleFilterFlag } from '@/lib/places/filters';
 import { removeCachedPlaces } from '@/lib/places/place-cache';
-import { getPlaceKey } from '@/lib/places/queries';
+import { createPlaceQuery, getPlaceKey } from '@/lib/places/queries';
 import { ratePlace } from '@/lib/places/writes';
 
 import { DEFAULT_POSITION, offsetPosition } from '../../dev/fake-api';
@@ -110,6 +110,18 @@ describe('refresh', () => {
     await waitFor(async () =>
       expect(await AsyncStorage.getItem('kwispel.queries')).not.toMatch('Kraan'),
     );
+  });
+
+  it('stores nothing at the start of a request for a place', async () => {
+    const place = await renderMapWithPlace();
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    fakeApi.holdRequests('GET /places/:id');
+    jest.mocked(AsyncStorage.setItem).mockClear();
+
+    void queryClient.prefetchQuery(createPlaceQuery(place.id));
+    await waitFor(() => expect(fakeApi.listRequests('GET /places/:id')).toHaveLength(1));
+
+    expect(AsyncStorage.setItem).not.toHaveBeenCalledWith('kwispel.queries', expect.anything());
   });
 
   it('keeps the cached places that a filter left out of a response', async () => {

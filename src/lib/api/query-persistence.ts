@@ -60,8 +60,10 @@ const dehydrateOptions: DehydrateOptions = {
     SCHEMA_BY_QUERY_NAME.has(queryKey[0]) && Boolean(state.data),
 };
 
-function changesStoredQuery({ type, query }: QueryCacheNotifyEvent): boolean {
-  return (type === 'updated' || type === 'removed') && SCHEMA_BY_QUERY_NAME.has(query.queryKey[0]);
+function changesStoredQuery(event: QueryCacheNotifyEvent): boolean {
+  if (!SCHEMA_BY_QUERY_NAME.has(event.query.queryKey[0])) return false;
+  // A request starts while its screen opens, and changes no data.
+  return event.type === 'removed' || (event.type === 'updated' && event.action.type !== 'fetch');
 }
 
 /** Restores the stored queries, and keeps storing them until the result is called. */

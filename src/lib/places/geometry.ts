@@ -1,10 +1,12 @@
 import type { PlaceSummary, Position } from '@/lib/api/types';
 import { getBounds, intersectsBounds, type Bounds } from '@/lib/geometry/bounds';
 import { measureDistanceM, toPosition } from '@/lib/geometry/position';
+import { memoizeByIdentity } from '@/lib/memoize';
 
-export function getPlaceBounds(place: PlaceSummary): Bounds {
-  return getBounds(place.polygon?.map(toPosition) ?? [place.centroid]);
-}
+/** Memoised, since each pan and each response tests every cached place against its bounds. */
+export const getPlaceBounds = memoizeByIdentity((place: PlaceSummary): Bounds =>
+  getBounds(place.polygon?.map(toPosition) ?? [place.centroid]),
+);
 
 /** True for a zone as soon as one corner reaches into `bounds`. */
 export function isPlaceInBounds(place: PlaceSummary, bounds: Bounds): boolean {
