@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { fonts } from '@/constants/theme';
 import { navigationRef } from '@/lib/navigation';
 import { removeCachedPlaces } from '@/lib/places/place-cache';
 
@@ -236,6 +237,18 @@ describe('without an answer', () => {
     typeQuery('’t hoekje');
 
     expect(await findButton(/^Café 't Hoekje/)).toBeOnTheScreen();
+  });
+
+  it('extends the bold match of a listed place with each key', async () => {
+    await renderMapWithCachedPlace('Kraan');
+    await setOnline(false);
+    await openSearch();
+    typeQuery('kr');
+    await screen.findByText('Kr');
+
+    typeQuery('kraa');
+
+    expect(await screen.findByText('Kraa')).toHaveStyle({ fontFamily: fonts.extraBold });
   });
 
   it('searches the server once the connection is back', async () => {

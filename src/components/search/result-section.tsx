@@ -6,7 +6,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import Trees from 'lucide-react-native/icons/trees';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryThumbnail } from '@/components/places/category-thumbnail';
@@ -40,7 +40,7 @@ function LocationIcon({ kind }: Pick<GeocodeResult, 'kind'>): ReactNode {
   );
 }
 
-function ResultRow({ result, query }: { result: SearchResult; query?: string }): ReactNode {
+const ResultRow = memo(function ResultRow({ result }: { result: SearchResult }): ReactNode {
   const content = isPlace(result)
     ? {
         icon: <CategoryThumbnail isRound category={result.category} size={ROW_ICON_SIZE} />,
@@ -48,19 +48,18 @@ function ResultRow({ result, query }: { result: SearchResult; query?: string }):
         ...describePlace(result),
       }
     : { icon: <LocationIcon kind={result.kind} />, position: result, ...describeLocation(result) };
-  return <SearchRow {...content} query={query} onPress={() => openSearchResult(result)} />;
-}
+  return <SearchRow {...content} onPress={() => openSearchResult(result)} />;
+});
 
 interface ResultSectionProps {
   title: string;
   results: SearchResult[];
-  query?: string;
   /** A text button beside the title. */
   action?: { label: string; onPress: () => void };
 }
 
 /** Renders nothing without results. */
-export function ResultSection({ title, results, query, action }: ResultSectionProps): ReactNode {
+export function ResultSection({ title, results, action }: ResultSectionProps): ReactNode {
   if (results.length === 0) return null;
 
   return (
@@ -78,7 +77,7 @@ export function ResultSection({ title, results, query, action }: ResultSectionPr
         )}
       </View>
       {results.map((result) => (
-        <ResultRow key={getResultKey(result)} result={result} query={query} />
+        <ResultRow key={getResultKey(result)} result={result} />
       ))}
     </View>
   );

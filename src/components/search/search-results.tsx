@@ -8,6 +8,7 @@ import type { Search } from '@/hooks/use-search';
 import { countResults, type SearchResults as Results } from '@/lib/search/results';
 
 import { ResultSection } from './result-section';
+import { SearchQueryContext } from './result-title';
 import { SearchNotice } from './search-notice';
 import { SearchSkeleton } from './search-row';
 
@@ -27,15 +28,14 @@ const ResultSections = memo(function ResultSections({
   const expandAction = { label: t('search.showMore'), onPress: () => setExpandedQuery(query) };
 
   return (
-    <>
+    <SearchQueryContext value={query}>
       <ResultSection
         title={t('search.places')}
         results={isCollapsed ? places.slice(0, COLLAPSED_PLACE_COUNT) : places}
-        query={query}
         action={isCollapsed ? expandAction : undefined}
       />
-      <ResultSection title={t('search.locations')} results={locations} query={query} />
-    </>
+      <ResultSection title={t('search.locations')} results={locations} />
+    </SearchQueryContext>
   );
 });
 

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { SkeletonBlock } from '@/components/ui/list-states';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, COMPACT_FONT_SCALE, fonts, radii, spacing } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useUserPosition } from '@/hooks/use-user-position';
 import type { Position } from '@/lib/api/types';
 import { measureDistanceM } from '@/lib/geometry/position';
 import { formatDistance } from '@/lib/i18n/format';
-import { splitByMatch } from '@/lib/search/matching';
+
+import { ResultTitle } from './result-title';
 
 export const ROW_ICON_SIZE = 40;
 const SKELETON_WIDTHS = ['60%', '45%', '70%', '50%'] as const;
@@ -19,23 +20,13 @@ interface SearchRowProps {
   icon: ReactNode;
   title: string;
   subtitle: string;
-  /** Its match in the title is bold. Without it, the whole title is. */
-  query?: string;
   position: Position;
   onPress: () => void;
 }
 
-export function SearchRow({
-  icon,
-  title,
-  subtitle,
-  query,
-  position,
-  onPress,
-}: SearchRowProps): ReactNode {
+export function SearchRow({ icon, title, subtitle, position, onPress }: SearchRowProps): ReactNode {
   const userPosition = useUserPosition();
   const distance = userPosition && formatDistance(measureDistanceM(userPosition, position));
-  const segments = query ? splitByMatch(title, query) : [{ text: title, isMatch: true }];
 
   return (
     <Touchable
@@ -45,13 +36,7 @@ export function SearchRow({
     >
       {icon}
       <View style={styles.lines}>
-        <Text numberOfLines={3} style={styles.title}>
-          {segments.map(({ text, isMatch }, index) => (
-            <Text key={index} style={[styles.title, isMatch && styles.match]}>
-              {text}
-            </Text>
-          ))}
-        </Text>
+        <ResultTitle title={title} />
         <Text variant="caption">{subtitle}</Text>
       </View>
       {distance && (
@@ -93,8 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   lines: { flex: 1 },
-  title: { fontSize: 16 },
-  match: { fontFamily: fonts.extraBold },
   skeletonHeading: { padding: spacing.lg },
   skeletonIcon: {
     width: ROW_ICON_SIZE,

@@ -18,16 +18,22 @@ export function toSearchKey(text: string): string {
   return foldWords(text).join('');
 }
 
-/** True if `name` holds every word of `query`. */
-export function matchesQuery(name: string, query: string): boolean {
-  const key = toSearchKey(name);
+/** Returns a test of whether a result of `toSearchKey` holds every word of `query`. */
+export function createKeyMatcher(query: string): (key: string) => boolean {
   const words = foldWords(query);
-  return words.length > 0 && words.every((word) => key.includes(word));
+  return (key) => words.length > 0 && words.every((word) => key.includes(word));
 }
 
-/** Returns the first and last index in `characters` of `key`, preferably at the start of a word. */
-function findRange(characters: string[], key: string): [number, number] | undefined {
-  const keys = characters.map(toSearchKey);
+/** True if `name` holds every word of `query`. */
+export function matchesQuery(name: string, query: string): boolean {
+  return createKeyMatcher(query)(toSearchKey(name));
+}
+
+/**
+ * Returns the first and last index of `key` in `keys`, which holds the search key of each character
+ * of a text. It prefers the start of a word.
+ */
+function findRange(keys: string[], key: string): [number, number] | undefined {
   // One entry per letter of the folded text, since "Ĳ" folds to two letters and "-" to none.
   const sourceIndexes = keys.flatMap((letters, index) => [...letters].map(() => index));
   const foldedText = keys.join('');
@@ -42,10 +48,9 @@ function findRange(characters: string[], key: string): [number, number] | undefi
 /** Splits `text` into the stretches that `query` matches and those between them. */
 export function splitByMatch(text: string, query: string): TextSegment[] {
   const characters = [...text];
-  const wholeRange = findRange(characters, toSearchKey(query));
-  const ranges = wholeRange
-    ? [wholeRange]
-    : foldWords(query).map((word) => findRange(characters, word));
+  const keys = characters.map(toSearchKey);
+  const wholeRange = findRange(keys, toSearchKey(query));
+  const ranges = wholeRange ? [wholeRange] : foldWords(query).map((word) => findRange(keys, word));
 
   const segments: TextSegment[] = [];
   characters.forEach((character, index) => {

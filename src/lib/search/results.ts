@@ -3,11 +3,12 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/client';
 import type { PlaceSummary, Position, Schemas } from '@/lib/api/types';
+import { memoizeByIdentity } from '@/lib/memoize';
 import { sortByDistance } from '@/lib/places/geometry';
 import { getCachedPlaces } from '@/lib/places/place-cache';
 import { PLACE_LIST_KEY } from '@/lib/places/queries';
 
-import { matchesQuery, toSearchKey } from './matching';
+import { createKeyMatcher, matchesQuery, toSearchKey } from './matching';
 
 export const MAX_QUERY_LENGTH = 100;
 const MAX_CACHED_RESULT_COUNT = 20;
@@ -53,13 +54,16 @@ export function createSearchQuery(
   };
 }
 
+const getTitleKey = memoizeByIdentity(({ title }: PlaceSummary) => toSearchKey(title));
+
 /** Searches the cached places and `knownLocations`, without the server. */
 export function searchDevice(
   query: string,
   origin: Position | undefined,
   knownLocations: GeocodeResult[],
 ): SearchResults {
-  const places = getCachedPlaces().filter(({ title }) => matchesQuery(title, query));
+  const matchesKey = createKeyMatcher(query);
+  const places = getCachedPlaces().filter((place) => matchesKey(getTitleKey(place)));
   return {
     query,
     places: (origin ? sortByDistance(places, origin) : places).slice(0, MAX_CACHED_RESULT_COUNT),
