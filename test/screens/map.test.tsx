@@ -177,6 +177,17 @@ describe('nearby list', () => {
     expect(getLastCamera().zoom).toBe(12);
   });
 
+  it('catches up with a map that moved while a place was open', async () => {
+    fakeApi.createPlace({ title: 'Kraan' });
+    await renderApp();
+    await fireEventAsync.press(await findMarker('Kraan'));
+    await moveMap(UTRECHT);
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('No places in view')).toBeOnTheScreen();
+  });
+
   it('recovers from a failed load', async () => {
     fakeApi.createPlace({ title: 'Kraan' });
     const removeFault = fakeApi.addFault('GET /places', { status: 500 });

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -98,8 +98,18 @@ function useIsRaised(animatedIndex: SharedValue<number>): boolean {
   return isRaised;
 }
 
+/** A list that stays hidden follows its own position, and not the map that moves to a place. */
+function canSkipRender(previous: NearbySheetProps, next: NearbySheetProps): boolean {
+  return (
+    previous.isHidden &&
+    next.isHidden &&
+    previous.snapIndex === next.snapIndex &&
+    previous.snapPoints === next.snapPoints
+  );
+}
+
 /** The pull-up list of places by distance. It offers all that the map's pins do. */
-export function NearbySheet({
+export const NearbySheet = memo(function NearbySheet({
   viewport,
   viewportPlaces,
   isHidden,
@@ -171,7 +181,7 @@ export function NearbySheet({
       </BottomSheet>
     </View>
   );
-}
+}, canSkipRender);
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },

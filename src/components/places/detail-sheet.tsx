@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -47,7 +47,8 @@ interface DetailSheetProps {
   onClose: () => void;
 }
 
-function SheetBody({
+/** Memoised, since the sheet renders again for each new height and snap point. */
+const SheetBody = memo(function SheetBody({
   placeId,
   onClose,
   onDeleted,
@@ -74,7 +75,7 @@ function SheetBody({
   }
   if (state.error) return <ErrorState isCompact error={state.error} onRetry={state.refetch} />;
   return <PlaceSkeleton />;
-}
+});
 
 /**
  * Expands as far as the content that `fitContent` measures.

@@ -56,7 +56,11 @@ interface ConfirmationRingProps {
 export function ConfirmationRing({ confirmCount, isVerified }: ConfirmationRingProps): ReactNode {
   const fill = isVerified ? 100 : (100 * confirmCount) / REQUIRED_CONFIRMATION_COUNT;
   const [initialFill] = useState(fill);
+  const [hasFillChanged, setHasFillChanged] = useState(false);
+  if (fill !== initialFill && !hasFillChanged) setHasFillChanged(true);
   const isMotionReduced = useReducedMotion();
+  // The library also animates on mount, which renders the same ring on each frame.
+  const isAnimated = hasFillChanged && !isMotionReduced;
   const burst = useBurst(isVerified);
   const pulseStyle = useAnimatedStyle(() => ({
     transform: [{ scale: interpolate(burst.get(), [0, 0.25, 0.6, 1], [1, 1.2, 0.97, 1]) }],
@@ -64,9 +68,7 @@ export function ConfirmationRing({ confirmCount, isVerified }: ConfirmationRingP
 
   return (
     <View aria-hidden style={styles.frame}>
-      {SPARK_ANGLES.map((angle) => (
-        <Spark key={angle} angle={angle} burst={burst} />
-      ))}
+      {isAnimated && SPARK_ANGLES.map((angle) => <Spark key={angle} angle={angle} burst={burst} />)}
       <Animated.View style={pulseStyle}>
         <AnimatedCircularProgress
           size={RING_SIZE}
@@ -75,7 +77,7 @@ export function ConfirmationRing({ confirmCount, isVerified }: ConfirmationRingP
           lineCap="round"
           fill={fill}
           prefill={initialFill}
-          duration={isMotionReduced ? 0 : FILL_DURATION_MS}
+          duration={isAnimated ? FILL_DURATION_MS : 0}
           tintColor={isVerified ? colors.success : colors.primary}
           backgroundColor={isVerified ? colors.successTint : colors.primaryTint}
         >

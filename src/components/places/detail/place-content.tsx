@@ -5,6 +5,7 @@ import { LeashCard } from '@/components/leash/leash-card';
 import { PhotoStrip } from '@/components/photos/photo-strip';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
+import { useIsPastFirstFrame } from '@/hooks/use-is-past-first-frame';
 import type { PlaceState } from '@/hooks/use-place';
 import { useProfile } from '@/hooks/use-profile';
 import { useRating } from '@/hooks/use-rating';
@@ -38,6 +39,8 @@ export function PlaceContent({
   const isHidden = place.status === 'hidden';
   const isPublic = !isWaiting && !isHidden;
   const ratedPlace = detail && pendingStars ? applyOwnRating(detail, pendingStars) : place;
+  // The sheet opens with the sections that it shows at rest. The others follow while it slides in.
+  const hasLowerSections = useIsPastFirstFrame();
 
   return (
     <>
@@ -47,20 +50,26 @@ export function PlaceContent({
       <PlaceActions place={place} isPublic={isPublic} />
       {error && <OutdatedNotice onRetry={refetch} />}
       <PhotoStrip place={place} photos={detail?.photos} canAdd={!isHidden} />
-      {isPublic && (
-        <ConfirmationCard
-          place={place}
-          isAuthor={isAuthor}
-          hasConfirmed={detail?.hasConfirmed ?? false}
-        />
+      {hasLowerSections && (
+        <>
+          {isPublic && (
+            <ConfirmationCard
+              place={place}
+              isAuthor={isAuthor}
+              hasConfirmed={detail?.hasConfirmed ?? false}
+            />
+          )}
+          <LeashCard place={place} seasonNote={place.seasonNote} />
+          <FeatureList place={place} />
+          {place.description !== '' && (
+            <Text color={colors.textSecondary}>{place.description}</Text>
+          )}
+          {isPublic && (
+            <RatingRow ownRating={pendingStars ?? detail?.ownRating ?? null} onRate={rate} />
+          )}
+          {!isWaiting && <PlaceFooter {...{ place, detail, isAuthor, onDeleted }} />}
+        </>
       )}
-      <LeashCard place={place} seasonNote={place.seasonNote} />
-      <FeatureList place={place} />
-      {place.description !== '' && <Text color={colors.textSecondary}>{place.description}</Text>}
-      {isPublic && (
-        <RatingRow ownRating={pendingStars ?? detail?.ownRating ?? null} onRate={rate} />
-      )}
-      {!isWaiting && <PlaceFooter {...{ place, detail, isAuthor, onDeleted }} />}
     </>
   );
 }
