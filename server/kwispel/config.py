@@ -7,6 +7,7 @@ from typing import Any, Literal
 
 from click import ClickException
 from flask import current_app
+from psycopg import RawCursor
 from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -113,7 +114,15 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
             "max_overflow": 5,
             # The app's request timeout: after it, nobody waits for the response.
             "pool_timeout": 15,
-            # JIT compilation takes longer than any of this server's queries.
-            "connect_args": {"options": "-c jit=off -c timezone=UTC", **CONNECTION_TIMEOUTS},
+            # PostgreSQL's own `$1` placeholders, which RawCursor sends as they are. psycopg would
+            # convert its default style anew on each execution of a statement over 4 kB.
+            # `stream_results` uses another cursor class, so such a query can take no parameters.
+            "paramstyle": "numeric_dollar",
+            "connect_args": {
+                "cursor_factory": RawCursor,
+                # JIT compilation takes longer than any of this server's queries.
+                "options": "-c jit=off -c timezone=UTC",
+                **CONNECTION_TIMEOUTS,
+            },
         },
     }
