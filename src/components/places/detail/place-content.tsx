@@ -39,7 +39,7 @@ export function PlaceContent({
   const isHidden = place.status === 'hidden';
   const isPublic = !isWaiting && !isHidden;
   const ratedPlace = detail && pendingStars ? applyOwnRating(detail, pendingStars) : place;
-  // The sheet opens with the sections that it shows at rest. The others follow while it slides in.
+  // The sections below the photos are off screen in the first frame, before the sheet slides in.
   const hasLowerSections = useIsPastFirstFrame();
 
   return (
