@@ -130,6 +130,10 @@ def test_unknown_part_of_a_district_gives_the_district():
     assert list_names("Cadzand-Bad") == ["Cadzand"]
 
 
+def test_last_word_of_a_district_does_not_give_the_district():
+    assert list_results("qqqqxxxx zon") == []
+
+
 def test_unknown_name_in_an_ambiguous_district_has_no_results():
     assert list_results("qqqqxxxx centrum") == []
 
@@ -172,6 +176,7 @@ def test_town_has_the_province_of_its_own_municipality():
         ("Bergen (N.H.)", ("Bergen", "Noord-Holland")),
         ("Bergen L", ("Bergen", "Limburg")),
         ("Bergen, Limburg", ("Bergen", "Limburg")),
+        ("Spa Luik", ("Spa", "Liège")),
         ("Hengelo Gld", ("Hengelo", "Bronckhorst")),
         ("Hasselt Ov", ("Hasselt", "Zwartewaterland")),
     ],

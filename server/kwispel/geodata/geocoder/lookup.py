@@ -38,7 +38,7 @@ def build_nearness_sql(table_name: str) -> str:
     return f"greatest(0, {MAX_NEARNESS_SCORE} - 1.6 * log(1 + {distance_km}))"
 
 
-# The first key from a probe on starts with that probe, if any key does.
+# If any key has the prefix `probe`, the smallest key >= `probe` has it.
 NEXT_KEYS_QUERY = text("""
     SELECT probe, coalesce((SELECT min(key) FROM search_keys WHERE key >= probe), '')
     FROM unnest(string_to_array(:probes, ' ')) AS probe
@@ -120,11 +120,11 @@ class AddressMatch:
 
 @dataclass(frozen=True)
 class StoredNames:
-    exact: set[Words]
-    prefixes: set[Words]
+    exact_names: set[Words]
+    prefix_names: set[Words]
 
     def contains(self, name: Words, *, is_prefix: bool) -> bool:
-        return name in (self.prefixes if is_prefix else self.exact)
+        return name in (self.prefix_names if is_prefix else self.exact_names)
 
 
 def bind_origin(origin: LonLat | None) -> dict[str, float | None]:
@@ -139,8 +139,8 @@ def find_stored_names(names: Iterable[Words]) -> StoredNames:
     exact_keys = {probe for probe, next_key in rows if next_key == probe}
     prefix_keys = {probe for probe, next_key in rows if next_key.startswith(probe)}
     return StoredNames(
-        exact={name for name, keys in keys_by_name.items() if keys & exact_keys},
-        prefixes={name for name, keys in keys_by_name.items() if keys & prefix_keys},
+        exact_names={name for name, keys in keys_by_name.items() if keys & exact_keys},
+        prefix_names={name for name, keys in keys_by_name.items() if keys & prefix_keys},
     )
 
 

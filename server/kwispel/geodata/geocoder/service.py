@@ -79,6 +79,11 @@ def score_within_area(candidate: Candidate, area: Candidate) -> Candidate:
     return replace(candidate, score=candidate.score + area_score - SPLIT_QUERY_PENALTY)
 
 
+def is_named_district(area: Candidate, reading: Reading) -> bool:
+    """Require the whole name, since "markt" is also an exact key of Centrale Markt."""
+    return area.kind == GeocodeKind.DISTRICT and fold_text(area.name) == " ".join(reading.area)
+
+
 def can_match(reading: Reading, typo: TypoLocation, stored_names: StoredNames) -> bool:
     """Tell whether the index holds each part of `reading` in which no typo is assumed."""
     has_name = stored_names.contains(reading.name, is_prefix=not reading.is_area_last)
@@ -176,7 +181,7 @@ class Search:
             areas = self.match_areas(reading, TypoLocation.NOWHERE) if reading.area else []
             exact_areas = [area for area in areas if area.is_exact]
             towns += [area for area in exact_areas if area.kind == GeocodeKind.LOCALITY]
-            if len(exact_areas) == 1 and exact_areas[0].kind == GeocodeKind.DISTRICT:
+            if len(exact_areas) == 1 and is_named_district(exact_areas[0], reading):
                 districts += exact_areas
         return towns or districts
 

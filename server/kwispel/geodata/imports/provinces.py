@@ -6,12 +6,17 @@ from kwispel.geodata.models import GeocodeKind
 # Not districts: "Centrum Utrecht" means the city, not each Centrum of the province.
 QUALIFIED_KINDS = {GeocodeKind.LOCALITY, GeocodeKind.MUNICIPALITY}
 OTHER_SPELLINGS_BY_PROVINCE = {
+    "Brabant wallon": ["Waals-Brabant"],
     "Drenthe": ["Dr"],
     "Flevoland": ["Fl"],
     "Fryslân": ["Friesland", "Fr", "Frl"],
     "Gelderland": ["Gld", "Gl"],
     "Groningen": ["Gr", "Gn"],
+    "Hainaut": ["Henegouwen"],
+    "Liège": ["Luik"],
     "Limburg": ["L", "Lb"],
+    "Luxembourg": ["Luxemburg"],
+    "Namur": ["Namen"],
     "Noord-Brabant": ["Brabant", "NB", "NBr"],
     "Noord-Holland": ["NH"],
     "Oost-Vlaanderen": ["OVl"],
