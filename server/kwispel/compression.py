@@ -1,4 +1,4 @@
-"""Compresses text responses with libdeflate, whose gzip is smaller and faster than zlib's."""
+"""Compresses JSON and HTML with libdeflate, whose gzip is smaller and faster than zlib's."""
 
 import deflate
 from flask import Response, request

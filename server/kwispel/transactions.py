@@ -13,8 +13,10 @@ Result = TypeVar("Result")
 def skip_transaction(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
     """Spare `view` its BEGIN, and the ROLLBACK on which psycopg discards prepared statements.
 
-    Put this above `auth_required`, which sends the first query. PostgreSQL soon reuses one plan for
-    a prepared statement, so leave it off a route whose best plan depends on its parameters.
+    `view` must not write. Put this above `auth_required`, which sends the first query.
+
+    PostgreSQL soon reuses one plan for a prepared statement. That suits a route where the common
+    request is small, at a cost to the large ones; for the title search that cost is too high.
     """
 
     @wraps(view)

@@ -65,11 +65,10 @@ def list_places(
     viewer: User | None,
     *conditions: ColumnElement[bool],
     order_by: tuple[Any, ...] = (Place.created_at.desc(),),
-    limit: int | None = None,
 ) -> list[PlaceSummary]:
     """Return the places that `viewer` may see and that meet `conditions`, in one query."""
     query = select_summaries(viewer).where(is_place_visible(viewer), *conditions)
-    rows = db.session.execute(query.order_by(*order_by).limit(limit))
+    rows = db.session.execute(query.order_by(*order_by))
     return SUMMARY_LIST.validate_python([row._asdict() for row in rows])
 
 
