@@ -22,6 +22,7 @@ from sqlalchemy import (
     func,
     or_,
     select,
+    text,
     union_all,
 )
 from sqlalchemy.orm import InstrumentedAttribute
@@ -43,6 +44,9 @@ GROUP_HEIGHT_PER_WIDTH = 0.62
 WEST, SOUTH, EAST, NORTH = (bindparam(side, type_=Double) for side in Bounds._fields)
 GROUP_WIDTH = bindparam("group_width", type_=Integer)
 GROUP_HEIGHT = bindparam("group_height", type_=Integer)
+# A prepared statement's plan expects a few rows and would group by sorting, which spills to disk
+# for a whole country. With a constant of an unordered type in the key, PostgreSQL must hash.
+UNSORTABLE_KEY = text("CAST('0' AS xid)")
 
 
 def render_viewport(query: ViewportQuery, viewer: User | None) -> str:
@@ -111,7 +115,7 @@ def select_clusters(conditions: list[ColumnElement[bool]]) -> CompoundSelect[Any
             func.count().label("count"),
         )
         .where(*conditions)
-        .group_by(Place.cell_x // GROUP_WIDTH, Place.cell_y // GROUP_HEIGHT)
+        .group_by(Place.cell_x // GROUP_WIDTH, Place.cell_y // GROUP_HEIGHT, UNSORTABLE_KEY)
     )
     return union_all(
         groups.where(is_centroid_inside), groups.where(crosses_edge, ~is_centroid_inside)
