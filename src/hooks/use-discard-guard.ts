@@ -15,17 +15,17 @@ function confirmDiscard(): Promise<boolean> {
 
 /**
  * Asks before the screen closes with unsaved input, whichever button or gesture closes it. While
- * `pendingInput` is given, the question waits for it, so that the answer covers that input too.
+ * `waitForInput` is given, the question awaits it, so that the answer covers that input too.
  */
 export function useDiscardGuard(
   hasUnsavedInput: boolean,
   confirmLeaving = confirmDiscard,
-  pendingInput?: Promise<void>,
+  waitForInput?: () => Promise<void>,
 ): void {
   const navigation = useNavigation();
 
-  usePreventRemove(hasUnsavedInput || pendingInput !== undefined, async ({ data }) => {
-    await pendingInput;
+  usePreventRemove(hasUnsavedInput || waitForInput !== undefined, async ({ data }) => {
+    await waitForInput?.();
     if (await confirmLeaving()) navigation.dispatch(data.action);
   });
 }

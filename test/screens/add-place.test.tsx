@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { PHOTO_WAIT_TIMEOUT_MS } from '@/components/place-editor/use-photo-addition';
 import { CATEGORY_STYLES } from '@/constants/categories';
 import { colors } from '@/constants/theme';
 import { endSession, startSession } from '@/lib/auth/session';
 import { navigationRef } from '@/lib/navigation';
 import { getOwnUploads } from '@/lib/uploads/store';
+import { getPlatform } from '@/platform/current';
 
 import { buildSquare, DEFAULT_POSITION, offsetPosition } from '../../dev/fake-api';
 import { findMarker, moveMap } from '../support/map';
@@ -367,6 +369,48 @@ describe('a photo that is still being resized', () => {
     for (const name of ['Keep draft', 'Add a place']) await pressButton(name);
 
     expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+  });
+
+  describe('after the timeout', () => {
+    async function runUntilTimeout(leaveStep: () => void) {
+      jest.useFakeTimers();
+      await act(async () => leaveStep());
+      await act(() => jest.advanceTimersByTimeAsync(PHOTO_WAIT_TIMEOUT_MS));
+      jest.useRealTimers();
+    }
+
+    const pressBack = () => fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    it('no longer delays going back', async () => {
+      await runUntilTimeout(pressBack);
+
+      expect(await screen.findByText('Step 2 of 3')).toBeOnTheScreen();
+    });
+
+    it('no longer delays closing the screen', async () => {
+      await runUntilTimeout(navigationRef.goBack);
+
+      expect(await screen.findByRole('button', { name: 'Keep draft' })).toBeOnTheScreen();
+    });
+
+    it('no longer disables Add photo', async () => {
+      await runUntilTimeout(pressBack);
+
+      await pressButton('It’s here');
+
+      expect(await screen.findByRole('button', { name: 'Add photo' })).toBeEnabled();
+    });
+
+    it('joins a photo that was added in the meantime', async () => {
+      await runUntilTimeout(navigationRef.goBack);
+      await pressButton('Cancel');
+      jest.mocked(getPlatform().photos.saveFile).mockResolvedValueOnce();
+      await addPhotoToForm();
+
+      await act(async () => finishResizing());
+
+      expect(await screen.findByText('2/5')).toBeOnTheScreen();
+    });
   });
 });
 

@@ -45,7 +45,7 @@ export function DetailsStep(props: DetailsStepProps): ReactNode {
   const { onChange, onPhotoAdditionStart, onLocationPress, onSubmit } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { control, formState, handleSubmit, subscribe } = useForm({
+  const { control, formState, getValues, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(createDetailsFormSchema(category)),
     defaultValues: draft.details,
   });
@@ -59,7 +59,7 @@ export function DetailsStep(props: DetailsStepProps): ReactNode {
 
   async function addPhotos(): Promise<void> {
     const addedIds = await pickPhotos(MAX_PHOTOS_PER_ADDITION - photoIds.value.length);
-    photoIds.onChange([...photoIds.value, ...addedIds]);
+    photoIds.onChange([...getValues('photoIds'), ...addedIds]);
   }
 
   function submitForm(): void {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressLine } from '@/components/ui/progress-line';
@@ -23,6 +23,7 @@ import { dismissRetryToast } from '@/lib/toast';
 import { CategoryStep } from './category-step';
 import { DetailsStep } from './details-step';
 import { PinStep } from './pin-step';
+import { usePhotoAddition } from './use-photo-addition';
 import { ZoneStep } from './zone-step';
 
 interface PlaceEditorProps {
@@ -58,7 +59,7 @@ export function PlaceEditor(props: PlaceEditorProps): ReactNode {
   const { subject, draft, hasUnsavedInput, notice, onChange, onSave, confirmLeaving } = props;
   const { t } = useTranslation();
   const { mutateAsync, data: savedPlaceId, isPending: isSaving } = useWrite(onSave);
-  const [photoAddition, setPhotoAddition] = useState<Promise<void>>();
+  const { waitForPhotos, trackPhotoAddition } = usePhotoAddition();
   const isEditing = subject !== 'new';
   const previousStep = getPreviousStep(draft, isEditing);
   const stepNumber = DRAFT_STEPS.indexOf(draft.step) + 1;
@@ -66,10 +67,10 @@ export function PlaceEditor(props: PlaceEditorProps): ReactNode {
   const returnToStep = useCallback(
     async (step: PlaceDraft['step']) => {
       // Photos that are being resized reach the draft only while the details step is mounted.
-      if (photoAddition) await photoAddition;
+      if (waitForPhotos) await waitForPhotos();
       onChange({ step });
     },
-    [onChange, photoAddition],
+    [onChange, waitForPhotos],
   );
   const goBack = useCallback(() => {
     if (previousStep && !isSaving) void returnToStep(previousStep);
@@ -77,7 +78,7 @@ export function PlaceEditor(props: PlaceEditorProps): ReactNode {
   const handleBack = previousStep || isSaving ? goBack : undefined;
   useBackButton(handleBack);
 
-  useDiscardGuard(hasUnsavedInput && !savedPlaceId, confirmLeaving, photoAddition);
+  useDiscardGuard(hasUnsavedInput && !savedPlaceId, confirmLeaving, waitForPhotos);
   useEffect(() => {
     if (savedPlaceId) openPlace(savedPlaceId);
   }, [savedPlaceId]);
@@ -100,11 +101,9 @@ export function PlaceEditor(props: PlaceEditorProps): ReactNode {
         <DetailsStep
           {...{ draft, category, isSaving }}
           isPublished={subject === 'published'}
-          isAddingPhotos={photoAddition !== undefined}
+          isAddingPhotos={waitForPhotos !== undefined}
           onChange={(details) => onChange({ details })}
-          onPhotoAdditionStart={(addition) =>
-            setPhotoAddition(addition.finally(() => setPhotoAddition(undefined)))
-          }
+          onPhotoAdditionStart={trackPhotoAddition}
           onLocationPress={() => void returnToStep('category')}
           onSubmit={async (details) => {
             // useWrite shows the error.
