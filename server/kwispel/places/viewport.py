@@ -77,8 +77,9 @@ def build_statement(filters: PlaceFilters, viewer: ViewerKey | None) -> Select[s
     places = (
         select_summaries(viewer)
         .where(overlaps_box(WEST, SOUTH, EAST, NORTH), *conditions)
-        # gzip finds a repeated `authorId` only in the preceding 32 kB.
-        .order_by(Place.author_id)
+        # gzip finds a repeated `authorId` only in the preceding 32 kB. `id` makes the order the
+        # same in every viewport, on which the app's clusters depend.
+        .order_by(Place.author_id, Place.id)
     )
     place_count = select(func.sum(clusters.c["count"])).scalar_subquery()
     nothing = func.json_build_array()
