@@ -177,7 +177,7 @@ describe('nearby list', () => {
     expect(getLastCamera().zoom).toBe(12);
   });
 
-  it('catches up with a map that moved while a place was open', async () => {
+  it('shows the current viewport after a place is closed', async () => {
     fakeApi.createPlace({ title: 'Kraan' });
     await renderApp();
     await fireEventAsync.press(await findMarker('Kraan'));

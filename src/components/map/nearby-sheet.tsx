@@ -98,7 +98,7 @@ function useIsRaised(animatedIndex: SharedValue<number>): boolean {
   return isRaised;
 }
 
-/** A list that stays hidden follows its own position, and not the map that moves to a place. */
+/** While `isHidden`, only `snapIndex` and `snapPoints` cause a render. */
 function canSkipRender(previous: NearbySheetProps, next: NearbySheetProps): boolean {
   return (
     previous.isHidden &&

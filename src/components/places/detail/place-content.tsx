@@ -40,7 +40,7 @@ export function PlaceContent({
   const isPublic = !isWaiting && !isHidden;
   const ratedPlace = detail && pendingStars ? applyOwnRating(detail, pendingStars) : place;
   // The sections below the photos are off screen in the first frame, before the sheet slides in.
-  const hasLowerSections = useIsPastFirstFrame();
+  const areLowerSectionsMounted = useIsPastFirstFrame();
 
   return (
     <>
@@ -50,7 +50,7 @@ export function PlaceContent({
       <PlaceActions place={place} isPublic={isPublic} />
       {error && <OutdatedNotice onRetry={refetch} />}
       <PhotoStrip place={place} photos={detail?.photos} canAdd={!isHidden} />
-      {hasLowerSections && (
+      {areLowerSectionsMounted && (
         <>
           {isPublic && (
             <ConfirmationCard
