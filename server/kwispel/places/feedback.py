@@ -43,7 +43,7 @@ def confirm_place(place_id: UUID, position: DevicePosition, user: User) -> None:
 
 def measure_distance_m(place_id: UUID, position: Position) -> int:
     """Return the distance to the place's centroid, or 0 inside its polygon."""
-    point = build_sql_point(position)
+    point = build_sql_point(position.lon, position.lat)
     distance_m = case(
         (func.ST_Covers(Place.geometry, point), 0.0),
         else_=func.ST_Distance(Place.centroid, cast_to_geography(point)),

@@ -9,7 +9,7 @@ from geoalchemy2 import Geography
 from sqlalchemy import ColumnElement, cast, func
 
 from kwispel.places.errors import InvalidPolygonError
-from kwispel.places.fields import Position, Vertex
+from kwispel.places.fields import Vertex
 
 MIN_VERTEX_COUNT = 3
 MAX_VERTEX_COUNT = 100
@@ -60,8 +60,8 @@ def build_valid_polygon(vertices: list[Vertex]) -> shapely.Polygon:
     return polygon
 
 
-def build_sql_point(position: Position) -> ColumnElement[Any]:
-    return func.ST_Point(position.lon, position.lat, 4326)
+def build_sql_point(lon: Any, lat: Any) -> ColumnElement[Any]:
+    return func.ST_Point(lon, lat, 4326)
 
 
 def cast_to_geography(geometry: Any) -> ColumnElement[Any]:

@@ -7,14 +7,14 @@ from sqlalchemy import Double, Select, Text, bindparam, cast, func, select
 from kwispel.auth.models import User
 from kwispel.extensions import db
 from kwispel.places.browsing import build_filter_conditions
-from kwispel.places.geometry import cast_to_geography
+from kwispel.places.geometry import build_sql_point, cast_to_geography
 from kwispel.places.inputs import NearbyQuery, PlaceFilters
 from kwispel.places.models import Place
 from kwispel.places.summaries import build_json_array, select_summaries
 from kwispel.places.visibility import ViewerKey, get_viewer_key, is_place_visible
 
 NEARBY_PLACE_COUNT = 50
-ORIGIN = func.ST_Point(bindparam("lon", type_=Double), bindparam("lat", type_=Double), 4326)
+ORIGIN = build_sql_point(bindparam("lon", type_=Double), bindparam("lat", type_=Double))
 
 
 def render_nearby_places(query: NearbyQuery, viewer: User | None) -> str:

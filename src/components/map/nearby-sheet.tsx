@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 
 import { PlaceCard } from '@/components/places/place-card';
 import { EmptyState, ErrorState, ListSkeleton } from '@/components/ui/list-states';
-import { SheetBackground } from '@/components/ui/sheet-background';
+import { BaseSheet } from '@/components/ui/base-sheet';
 import { sheetStyles } from '@/components/ui/sheet-styles';
 import { radii, spacing } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
@@ -145,16 +145,10 @@ export const NearbySheet = memo(function NearbySheet({
 
   return (
     <View aria-hidden={isHidden} style={[styles.container, isHidden && styles.hidden]}>
-      <BottomSheet
+      <BaseSheet
         ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={SheetBackground}
-        backgroundStyle={sheetStyles.backgroundStyle}
         handleComponent={DragHandle}
         snapPoints={snapPoints}
-        enableDynamicSizing={false}
         animateOnMount={false}
         animatedIndex={animatedIndex}
         animatedPosition={sheetTop}
@@ -178,7 +172,7 @@ export const NearbySheet = memo(function NearbySheet({
           }
           contentContainerStyle={styles.list}
         />
-      </BottomSheet>
+      </BaseSheet>
     </View>
   );
 }, canSkipRender);

@@ -14,8 +14,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { EmptyState, ErrorState } from '@/components/ui/list-states';
-import { SheetBackground } from '@/components/ui/sheet-background';
-import { SHEET_HANDLE_HEIGHT, sheetStyles } from '@/components/ui/sheet-styles';
+import { BaseSheet } from '@/components/ui/base-sheet';
+import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheet-styles';
 import { sizes, spacing } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { usePlace } from '@/hooks/use-place';
@@ -121,17 +121,11 @@ export function DetailSheet({ placeId, onClose }: DetailSheetProps): ReactNode {
   useBackButton(closeSheet);
 
   return (
-    <BottomSheet
+    <BaseSheet
       ref={sheetRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backgroundComponent={SheetBackground}
-      backgroundStyle={sheetStyles.backgroundStyle}
       handleComponent={null}
       snapPoints={snapPoints}
       topInset={insets.top + spacing.sm}
-      enableDynamicSizing={false}
       enablePanDownToClose
       activeOffsetY={DRAG_THRESHOLD}
       animatedIndex={animatedIndex}
@@ -152,7 +146,7 @@ export function DetailSheet({ placeId, onClose }: DetailSheetProps): ReactNode {
           </View>
         </BottomSheetScrollView>
       </View>
-    </BottomSheet>
+    </BaseSheet>
   );
 }
 

@@ -4,7 +4,7 @@ import { colors, radii, shadows, spacing } from '@/constants/theme';
 
 export const SHEET_HANDLE_HEIGHT = 20;
 
-/** The style props that every BottomSheet takes. */
+/** Shared by the sheets and by the panels that look like one. */
 export const sheetStyles = StyleSheet.create({
   backgroundStyle: {
     borderRadius: 0,
