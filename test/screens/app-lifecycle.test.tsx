@@ -59,7 +59,7 @@ it('keeps the session over a restart', async () => {
   );
 });
 
-it('catches up on a return to the foreground', async () => {
+it('refetches on a return to the foreground', async () => {
   await renderMapWithPlace();
   fakeApi.createPlace({ title: 'Second tap' });
 

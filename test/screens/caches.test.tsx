@@ -169,7 +169,7 @@ describe('refresh', () => {
     expect(await findMarker('New')).toBeOnTheScreen();
   });
 
-  it('catches up after a reconnect', async () => {
+  it('refetches after a reconnect', async () => {
     await renderMapWithPlace();
     await setOnline(false);
     fakeApi.createPlace({ title: 'New', point: offsetPosition(DEFAULT_POSITION, 400) });
