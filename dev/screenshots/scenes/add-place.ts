@@ -104,6 +104,14 @@ export const scenes: Scenes = {
     await capture('too-large');
   },
 
+  async resizing({ server, openDevice }) {
+    const device = await openDevice({ member: await createMember(server), position: STREET });
+    await startAdding(device, 'shop');
+    await pressButton(device, 'contribute.pin.confirm');
+    await device.page.evaluate('void (window.createImageBitmap = () => new Promise(() => {}))');
+    await pickPhotoFiles(device, [SAMPLE_PHOTO_PATH]);
+  },
+
   async saving({ server, openDevice }) {
     const device = await openDevice({ member: await createMember(server), position: STREET });
     await fillPointForm(device, 'wash_area', 'Spoelplek');
